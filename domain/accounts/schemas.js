@@ -1,0 +1,56 @@
+import currencies from 'currency-codes';
+import emailValidator from 'email-validator';
+import { z } from 'zod';
+import { SERVICE_TYPES } from '../assignments/kinds.js';
+import { flag, listOf, money, oneOf, optional, text, wholeNumber } from '../fields.js';
+import { unique } from '../records.js';
+import { canonicalTimeZone, isTimeZone } from '../time/calendar.js';
+import { CODE_LENGTH, ROLES } from './policy.js';
+
+export const email = text('E-mail address', 254)
+  .toLowerCase()
+  .refine(emailValidator.validate, 'Enter an e-mail address such as name@example.org');
+
+const phone = text('Phone', 40).regex(
+  /^\+?[\d\s().\-/]{5,}((x|ext\.?)\s*\d+)?$/i,
+  'Enter a phone number such as +1 410 555 0100',
+);
+
+export const codeRequestSchema = z.object({ email });
+
+export const codeCheckSchema = z.object({
+  email,
+  code: text('Code').regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `The code has ${CODE_LENGTH} digits`),
+});
+
+export const agencySchema = z.object({
+  name: text('Agency name', 120),
+  timeZone: text('Time zone')
+    .refine(isTimeZone, 'Choose a time zone such as America/New_York')
+    .transform(canonicalTimeZone),
+  currency: text('Currency')
+    .toUpperCase()
+    .refine((code) => currencies.code(code) != null, 'Enter an ISO currency code such as USD'),
+  adminName: text('Your name', 120).optional(),
+});
+
+export const inviteSchema = z.object({ role: oneOf('Role', ROLES).default('provider') });
+
+export const redeemSchema = z.object({ code: z.string('Invite not valid') });
+
+export const adminProfileSchema = z.object({ name: text('Name', 120), phone: optional(phone) });
+
+export const providerProfileSchema = adminProfileSchema.extend({
+  serviceTypes: listOf('Service types', oneOf('Service type', SERVICE_TYPES), { min: 1, max: 10 }).transform(unique),
+  languages: listOf('Languages', text('Language', 60), { max: 30 }),
+  payRate: money('Hourly rate'),
+  homeAddress: optional(text('Home base', 300)),
+  travelRadiusKm: optional(wholeNumber('Travel radius', 1, 2000)),
+  sharesBusyTimes: flag('Sharing busy times').optional(),
+});
+
+/** What an admin may change about a provider. */
+export const providerEditSchema = providerProfileSchema
+  .omit({ sharesBusyTimes: true })
+  .extend({ isStaff: flag('Staff'), rating: optional(wholeNumber('Rating', 1, 5)) })
+  .partial();

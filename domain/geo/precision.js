@@ -1,0 +1,8 @@
+// How close a stored point is to the door.
+
+export const PRECISION_LABELS = {
+  exact: 'Exact pin',
+  street: 'Street-level match',
+  postcode: 'Centre of the postcode, often about 2 km from the door',
+  town: 'Centre of the town, which can be several km from the door',
+};

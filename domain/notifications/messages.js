@@ -1,0 +1,27 @@
+// What a notification about a job says: the kind of event, the job's reference and its time.
+// It may show on a locked phone or in an e-mail, so it never names a client, consumer or place.
+import { formatInstant } from '../time/format.js';
+
+const ASSIGNMENT_EVENTS = {
+  offer: 'New offer',
+  'offer-withdrawn': 'Offer withdrawn',
+  accepted: 'Accepted',
+  assigned: 'Assigned to you',
+  'assigned-with-clash': 'Assigned to you, but it clashes with your work at another agency',
+  reassigned: 'Given to someone else',
+  returned: 'Returned',
+  changed: 'Changed, please acknowledge',
+  cancelled: 'Cancelled',
+  unfilled: 'No offer was accepted',
+  'nobody-left': 'Auto-offer has nobody left to ask',
+  'at-risk': 'At risk',
+  'risk-cleared': 'No longer at risk',
+  'correction-requested': 'Time correction requested',
+  'correction-declined': 'Time correction declined',
+  'times-set': 'Times corrected',
+};
+
+/** `others` counts further dates of the same series that the same event touched. */
+export const assignmentMessage = (kind, job, timeZone, others = 0) =>
+  `${ASSIGNMENT_EVENTS[kind]}: ${job.reference}, ${formatInstant(job.start, timeZone)}` +
+  (others ? `, and ${others} more in the series` : '');

@@ -1,0 +1,26 @@
+// Small helpers for plain records.
+
+export const pick = (record, names) =>
+  Object.fromEntries(names.filter((name) => name in record).map((name) => [name, record[name]]));
+
+export const unique = (values) => [...new Set(values)];
+
+export const indexBy = (records, name) => new Map(records.map((record) => [record[name], record]));
+
+export const groupBy = (records, name) => {
+  const groups = new Map();
+  for (const record of records) {
+    const group = groups.get(record[name]);
+    if (group) group.push(record);
+    else groups.set(record[name], [record]);
+  }
+  return groups;
+};
+
+/** The entries of `changes` that differ from `record`. */
+export const differences = (record, changes) =>
+  Object.fromEntries(
+    Object.entries(changes).filter(
+      ([name, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(record[name]),
+    ),
+  );
