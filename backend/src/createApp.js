@@ -1,0 +1,43 @@
+import cors from 'cors';
+import express from 'express';
+import helmet from 'helmet';
+import { pinoHttp } from 'pino-http';
+import { problem } from '#domain/problems.js';
+import { mountRoute } from './middleware/mountRoute.js';
+import { replyWithProblem } from './middleware/problems.js';
+import { webApp } from './middleware/webApp.js';
+
+const contentSecurityPolicy = {
+  directives: {
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    frameSrc: ["'self'", 'blob:'],
+    connectSrc: ["'self'", 'blob:', 'data:'],
+    // It would blank the page on a plain-HTTP office network.
+    upgradeInsecureRequests: null,
+  },
+};
+
+// Logs the route's pattern, never the address itself, which can hold a code or a name.
+const requestLog = (logger) =>
+  pinoHttp({
+    logger,
+    serializers: { req: ({ method }) => ({ method }), res: ({ statusCode, raw }) => ({ statusCode, route: raw.req.route?.path }) },
+  });
+
+export const createApp = (runtime) => {
+  const app = express();
+  app.set('trust proxy', runtime.settings.trustProxy);
+  app.set('etag', false);
+  if (runtime.logger.isLevelEnabled('info')) app.use(requestLog(runtime.logger));
+  app.use(helmet({ contentSecurityPolicy }));
+  // Callers prove themselves with a bearer token, never a cookie, so any origin may ask.
+  app.use(cors({ maxAge: 7200 }));
+
+  app.get('/', (_request, response) => response.redirect('/app/'));
+  app.use('/app', webApp());
+  for (const route of runtime.features.flatMap(({ routes = [] }) => routes)) mountRoute(app, runtime, route);
+
+  app.use((_request, _response, next) => next(problem('not_found', { message: 'There is no such call.' })));
+  app.use(replyWithProblem(runtime.logger));
+  return app;
+};

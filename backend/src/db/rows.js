@@ -1,0 +1,53 @@
+// Reading and writing many rows at once.
+import { sql } from 'kysely';
+import { isStorable } from '#domain/fields.js';
+import { fieldProblem } from '#domain/problems.js';
+
+export { v7 as newId } from 'uuid';
+
+// Keeps a statement under both databases' limits on parameters.
+const CHUNK_SIZE = 400;
+
+export const inChunks = async (items, run) => {
+  const results = [];
+  for (let from = 0; from < items.length; from += CHUNK_SIZE) {
+    results.push(await run(items.slice(from, from + CHUNK_SIZE)));
+  }
+  return results.flat();
+};
+
+export const insertAll = (db, table, rows) => inChunks(rows, (chunk) => db.insertInto(table).values(chunk).execute());
+
+/** The rows of `query` whose `column` is among `values`, however many or few those are. */
+export const whereIn = (query, column, values) => inChunks(values, (chunk) => query.where(column, 'in', chunk).execute());
+
+const badCursor = () => fieldProblem({ cursor: 'Cursor is not valid' });
+
+const readCursor = (cursor, length) => {
+  const values = Buffer.from(cursor, 'base64url').toString().split('\n');
+  if (values.length !== length || !values.every(isStorable)) throw badCursor();
+  return values;
+};
+
+/** One page of a query, ordered by text `columns` that are selected and together unique. */
+export const pageOf = async (query, { limit, cursor }, columns, direction = 'asc') => {
+  let ordered = columns.reduce((partial, column) => partial.orderBy(column, direction), query);
+  if (cursor) {
+    const keys = sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
+    ordered = ordered.where(keys, direction === 'asc' ? '>' : '<', sql`(${sql.join(readCursor(cursor, columns.length))})`);
+  }
+  const rows = await ordered.limit(limit + 1).execute();
+  const items = rows.slice(0, limit);
+  const last = rows.length > limit && columns.map((column) => items.at(-1)[column.split('.').at(-1)]);
+  return { items, nextCursor: last ? Buffer.from(last.join('\n')).toString('base64url') : null };
+};
+
+/** One page of a list that is already in memory. */
+export const sliceOf = (list, { limit, cursor = '0' }) => {
+  if (!/^\d{1,9}$/.test(cursor)) throw badCursor();
+  const end = Number(cursor) + limit;
+  return { items: list.slice(Number(cursor), end), nextCursor: end < list.length ? String(end) : null, total: list.length };
+};
+
+/** A case-blind "contains" on a column that holds `searchKey` text. */
+export const contains = (column, words) => sql`${sql.ref(column)} like ${`%${words.replace(/[!%_]/g, '!$&')}%`} escape '!'`;

@@ -1,0 +1,80 @@
+// Gives services their context: the database, the time, the caller and a way to tell others.
+import { EventEmitter } from 'node:events';
+import { isDeadlock, locked } from '../db/dialect.js';
+
+const DEADLOCK_RETRIES = 3;
+
+export const userRoom = (userId) => `user:${userId}`;
+export const adminsRoom = (agencyId) => `admins:${agencyId}`;
+export const sessionRoom = (tokenHash) => `session:${tokenHash}`;
+
+export const lockPerson = (db, authId) =>
+  locked(db, db.selectFrom('people').select('id').where('id', '=', authId)).execute();
+
+export const createRuntime = ({ db, clock, settings, logger, gateways, features }) => {
+  // Carries `emit(rooms, event, payload)`, `join(rooms, room)` and `disconnect(room)` to the sockets.
+  const live = new EventEmitter();
+  const shared = { settings, logger, gateways, live, caches: new Map() };
+
+  /** A context for reading. `caller` is `{agency, user, session}`, or as much of it as there is. */
+  const read = (caller) => ({ ...shared, ...caller, db, now: clock.now() });
+
+  const writingContext = (trx, caller, effects) => {
+    const announcements = new Map();
+    effects.push(() => {
+      for (const { rooms, change } of announcements.values()) live.emit('emit', [...rooms], 'record:changed', change);
+    });
+    const ctx = {
+      ...read(caller),
+      db: trx,
+      afterCommit: (effect) => effects.push(effect),
+      /** Tells the agency's admins, and `userIds`, that a record changed. */
+      announce: (kind, id, userIds = [], { admins = true } = {}) => {
+        const key = `${kind}:${id}`;
+        if (!announcements.has(key)) announcements.set(key, { rooms: new Set(), change: { kind, id } });
+        const { rooms } = announcements.get(key);
+        if (admins) rooms.add(adminsRoom(ctx.agency.id));
+        for (const userId of userIds) rooms.add(userRoom(userId));
+        // Socket.IO takes no rooms to mean everyone.
+        if (!rooms.size) announcements.delete(key);
+      },
+      emit: async (event, payload) => {
+        for (const feature of features) await feature.listeners?.[event]?.(ctx, payload);
+      },
+    };
+    return ctx;
+  };
+
+  const runEffect = async (effect) => {
+    try {
+      await effect();
+    } catch (error) {
+      logger.error({ err: error }, 'work after a commit failed');
+    }
+  };
+
+  /**
+   * Runs `work` in one transaction that holds the caller's agency, so an agency's writes happen one
+   * at a time on both databases and a service may read, decide, then write. The agency is locked
+   * before any person; a caller without an agency holds only their own person.
+   */
+  const write = async (caller, work, attempt = 0) => {
+    const effects = [];
+    try {
+      const result = await db.transaction().execute(async (trx) => {
+        const agency =
+          caller.agency &&
+          (await locked(trx, trx.selectFrom('agencies').selectAll().where('id', '=', caller.agency.id)).executeTakeFirst());
+        if (!agency && caller.session) await lockPerson(trx, caller.session.authId);
+        return work(writingContext(trx, { ...caller, agency }, effects));
+      });
+      effects.forEach(runEffect);
+      return result;
+    } catch (error) {
+      if (isDeadlock(error) && attempt < DEADLOCK_RETRIES) return write(caller, work, attempt + 1);
+      throw error;
+    }
+  };
+
+  return { ...shared, db, clock, features, read, write };
+};
