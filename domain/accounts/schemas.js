@@ -2,6 +2,7 @@ import currencies from 'currency-codes';
 import emailValidator from 'email-validator';
 import { z } from 'zod';
 import { SERVICE_TYPES } from '../assignments/kinds.js';
+import { CREDENTIAL_STATUSES } from '../credentials/schemas.js';
 import { flag, listOf, money, oneOf, optional, text, wholeNumber } from '../fields.js';
 import { unique } from '../records.js';
 import { canonicalTimeZone, isTimeZone } from '../time/calendar.js';
@@ -54,3 +55,11 @@ export const providerEditSchema = providerProfileSchema
   .omit({ sharesBusyTimes: true })
   .extend({ isStaff: flag('Staff'), rating: optional(wholeNumber('Rating', 1, 5)) })
   .partial();
+
+export const providerFilterSchema = z.object({
+  search: optional(text('Search')),
+  serviceType: optional(oneOf('Service type', SERVICE_TYPES)),
+  language: optional(text('Language', 60)),
+  credentialStatus: optional(oneOf('Credential status', CREDENTIAL_STATUSES)),
+  active: z.stringbool().optional(),
+});

@@ -1,0 +1,67 @@
+// Loads providers with all that matching needs to know of them.
+import { isOnSite } from '#domain/assignments/kinds.js';
+import { HELD_STATUSES } from '#domain/assignments/states.js';
+import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
+import { searchKey } from '#domain/fields.js';
+import { groupBy } from '#domain/records.js';
+import { addDays } from '#domain/time/calendar.js';
+import { addHours, rangeOf } from '#domain/time/instants.js';
+import { whereIn } from '../../db/rows.js';
+
+export const providerRows = ({ db, agency }) =>
+  db
+    .selectFrom('users')
+    .innerJoin('providerProfiles', 'providerProfiles.userId', 'users.id')
+    .select(['users.id', 'authId', 'name', 'email', 'phone', 'active', 'profileComplete'])
+    .selectAll('providerProfiles')
+    .where('agencyId', '=', agency.id)
+    .where('role', '=', 'provider');
+
+/** Held jobs that reach past `start`, and begin before `end` if there is one. */
+const heldJobs = (db, { start, end }) =>
+  db
+    .selectFrom('assignments')
+    .select(['assignments.id', 'providerId', 'reference', 'start', 'end', 'status', 'mode', 'lat', 'lng'])
+    .where('status', 'in', HELD_STATUSES)
+    .where('start', '>', addHours(start, -24 * MAX_JOB_DAYS))
+    .where('end', '>', start)
+    .$if(Boolean(end), (query) => query.where('start', '<', end))
+    .orderBy('start');
+
+const toBooking = (job) => {
+  const { start, end } = rangeOf(job);
+  const site = isOnSite(job) ? { lat: job.lat, lng: job.lng } : null;
+  return { id: job.id, reference: job.reference, start, end, site, completed: job.status === 'completed' };
+};
+
+/** Adds `credentials`, and the `blocks` and `bookings` that bear on `span`, to rows of `providerRows`. */
+export const withMatchFacts = async ({ db }, rows, span) => {
+  const ids = rows.map(({ id }) => id);
+  const byProvider = async (query) => groupBy(await whereIn(query, 'providerId', ids), 'providerId');
+  const credentials = await byProvider(
+    db.selectFrom('credentials').select(['id', 'providerId', 'typeKey', 'status', 'verifiedAt', 'issuedOn', 'expiresOn', 'language', 'state']).where('deletedAt', 'is', null),
+  );
+  const blocks = await byProvider(
+    db.selectFrom('availabilityBlocks').select(['providerId', 'weekday', 'date', 'startTime', 'endTime', 'kind'])
+      .where((where) => where.or([where('date', 'is', null), where('date', '>=', addDays(span.start.slice(0, 10), -2))])),
+  );
+  const jobs = await byProvider(heldJobs(db, span));
+  return rows.map((row) => ({
+    ...row,
+    searchText: searchKey(`${row.name} ${row.email}`),
+    credentials: credentials.get(row.id) ?? [],
+    blocks: blocks.get(row.id) ?? [],
+    bookings: (jobs.get(row.id) ?? []).map(toBooking),
+  }));
+};
+
+/** Adds the times that the `chosen` providers work for other agencies, and nothing more of those jobs. */
+export const withWorkElsewhere = async ({ db, agency }, providers, span, chosen) => {
+  const elsewhere = heldJobs(db, span).innerJoin('users', 'users.id', 'assignments.providerId').select('authId').where('users.agencyId', '!=', agency.id);
+  const jobs = groupBy(await whereIn(elsewhere, 'authId', providers.filter(chosen).map(({ authId }) => authId)), 'authId');
+  if (!jobs.size) return providers;
+  return providers.map((provider) => {
+    const busy = jobs.get(provider.authId)?.map((job) => ({ ...rangeOf(job), site: null, completed: job.status === 'completed' }));
+    return busy ? { ...provider, bookings: [...provider.bookings, ...busy].sort((a, b) => a.start - b.start) } : provider;
+  });
+};

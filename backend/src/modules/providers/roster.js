@@ -1,0 +1,78 @@
+// An agency's providers, kept in memory so that Match reads few rows. Each write that changes a
+// provider stamps them with the agency's next revision; any node then reloads just those.
+import { LRUCache } from 'lru-cache';
+import { addHours } from '#domain/time/instants.js';
+import { inChunks, whereIn } from '../../db/rows.js';
+import { providerRows, withMatchFacts, withWorkElsewhere } from './providerQueries.js';
+
+// A job's fit looks at its whole week.
+const MARGIN_HOURS = 8 * 24;
+const KEPT_PAST_HOURS = 10 * 24;
+const MAX_CACHED_PROVIDERS = 20_000;
+const RELOAD_MS = 24 * 3_600_000;
+
+const byName = new Intl.Collator('en').compare;
+const inRosterOrder = (a, b) => byName(a.name, b.name) || (a.id < b.id ? -1 : 1);
+
+const widened = ({ start, end }) => ({ start: addHours(start, -MARGIN_HOURS), end: addHours(end, MARGIN_HOURS) });
+
+/** The instants that bound these jobs. */
+export const spanOf = (jobs) =>
+  jobs.reduce((span, { start, end }) => ({ start: start < span.start ? start : span.start, end: end > span.end ? end : span.end }));
+
+/** Call after changing anything of a provider that Match shows: bookings and availability too. */
+export const markRosterStale = async (ctx, providerIds) => {
+  const rosterRevision = ctx.agency.rosterRevision + 1;
+  await ctx.db.updateTable('agencies').set({ rosterRevision }).where('id', '=', ctx.agency.id).execute();
+  await inChunks(providerIds, (ids) => ctx.db.updateTable('users').set({ rosterRevision }).where('id', 'in', ids).execute());
+  Object.assign(ctx, { agency: { ...ctx.agency, rosterRevision }, rosterUncommitted: true });
+};
+
+/** Call after a change that can alter what providers are eligible for. Their jobs are checked again. */
+export const providerChanged = async (ctx, providerIds) => {
+  await markRosterStale(ctx, providerIds);
+  for (const id of providerIds) ctx.announce('provider', id, [id]);
+  await ctx.emit('providers.changed', { providerIds });
+};
+
+const cacheOf = ({ caches }) => {
+  if (!caches.has('roster')) {
+    caches.set('roster', new LRUCache({ maxSize: MAX_CACHED_PROVIDERS, ttl: RELOAD_MS, noUpdateTTL: true, sizeCalculation: ({ providers }) => providers.length + 1 }));
+  }
+  return caches.get('roster');
+};
+
+const currentRoster = async (ctx) => {
+  const { id, rosterRevision: revision } = ctx.agency;
+  const cache = cacheOf(ctx);
+  const known = cache.get(id) ?? { revision: -1, providers: [], since: addHours(ctx.now, -KEPT_PAST_HOURS) };
+  if (known.revision >= revision) return known;
+
+  const rows = await providerRows(ctx).where('rosterRevision', '>', known.revision).execute();
+  const changed = await withMatchFacts(ctx, rows, { start: known.since });
+  const changedIds = new Set(rows.map((row) => row.id));
+  const providers = [...known.providers.filter((provider) => !changedIds.has(provider.id)), ...changed].sort(inRosterOrder);
+  const roster = { revision, providers, since: known.since };
+  if (!ctx.rosterUncommitted && revision > (cache.peek(id)?.revision ?? -1)) cache.set(id, roster);
+  return roster;
+};
+
+const sharesBusyTimes = (provider) => provider.sharesBusyTimes;
+
+/** Every provider by name. The records are shared between requests: never change them. */
+export const allProviders = async (ctx) => (await currentRoster(ctx)).providers;
+
+/** Every provider, as the agency may see them, ready to be judged for jobs within `span`. */
+export const candidatesFor = async (ctx, span) => {
+  const window = widened(span);
+  const { providers, since } = await currentRoster(ctx);
+  const complete = window.start >= since ? providers : await withMatchFacts(ctx, providers, window);
+  return withWorkElsewhere(ctx, complete, window, sharesBusyTimes);
+};
+
+/** The named providers, fresh from the database. With `ownView`, all their other agencies' work counts. */
+export const candidatesById = async (ctx, ids, span, { ownView = false } = {}) => {
+  const window = widened(span);
+  const providers = await withMatchFacts(ctx, await whereIn(providerRows(ctx), 'users.id', ids), window);
+  return withWorkElsewhere(ctx, providers, window, ownView ? () => true : sharesBusyTimes);
+};
