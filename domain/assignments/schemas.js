@@ -20,6 +20,7 @@ import { minutesBetween, wholeMinute } from '../time/instants.js';
 import { reasonSchema } from './attendance.js';
 import { MODE_LABELS, SERVICE_TYPES } from './kinds.js';
 import { MAX_PENDING_OFFERS } from './offers.js';
+import { MAX_SERIES_DATES } from './series.js';
 import { STATUSES } from './states.js';
 
 export const MAX_JOB_DAYS = 14;
@@ -110,8 +111,13 @@ export const bookingSchema = assignmentSchema.safeExtend({
 
 const version = wholeNumber('Version', 0, 2 ** 31 - 1);
 
+/** Whether an action is for this date alone, or for the later dates of its series too. */
+export const datesSchema = z.object({ dates: oneOf('Dates', ['this', 'later']).default('this') });
+
+export const declineSchema = reasonSchema.extend(datesSchema.shape);
+
 const scopeFields = {
-  dates: oneOf('Dates', ['this', 'later']).default('this'),
+  ...datesSchema.shape,
   wholeTeam: flag('Whole team').default(false),
 };
 
@@ -153,3 +159,12 @@ export const assignmentFilterSchema = z.object({
 });
 
 export const assignmentListSchema = assignmentFilterSchema.extend(pageQuery.shape);
+
+export const autoOfferSchema = z.object({
+  atOnce: wholeNumber('Offers at once', 1, MAX_PENDING_OFFERS).default(3),
+  waitMinutes: wholeNumber('Wait', 1, 24 * 60).default(30),
+});
+
+export const seriesAcceptSchema = z.object({
+  dates: listOf('Dates', z.object({ id: recordId(), version }), { min: 1, max: MAX_SERIES_DATES }),
+});

@@ -38,11 +38,10 @@ export const rankEligible = (providers, needs, continuityByProvider) =>
     .map(fitFor(needs, continuityByProvider))
     .sort(compareFits(needs.agency));
 
-/** Ineligible providers, the near misses first. */
-export const rankIneligible = (providers, needs) =>
+/** For the ineligible: those who fail the fewest rules first, and the deactivated last. */
+export const byNearestMiss = (providers, needs) =>
   providers
     .map((provider) => ({ provider, failures: countFailedRules(provider, needs), off: provider.active ? 0 : 1 }))
-    .filter(({ failures }) => failures > 0)
     .sort((a, b) => a.off - b.off || a.failures - b.failures)
     .map(({ provider }) => provider);
 

@@ -11,6 +11,7 @@ const ASSIGNMENT_EVENTS = {
   reassigned: 'Given to someone else',
   returned: 'Returned',
   changed: 'Changed, please acknowledge',
+  'changed-with-clash': 'Changed, and now clashes with your work at another agency',
   cancelled: 'Cancelled',
   unfilled: 'No offer was accepted',
   'nobody-left': 'Auto-offer has nobody left to ask',
