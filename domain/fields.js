@@ -55,7 +55,11 @@ export const instant = (label) =>
     .preprocess(
       withSeconds,
       z.iso
-        .datetime({ offset: true, error: requiredOr(label, 'a date and time with an offset'), abort: true })
+        .datetime({
+          offset: true,
+          error: requiredOr(label, 'a date and time with an offset'),
+          abort: true,
+        })
         .refine(isInSupportedYears, `${label} ${YEARS}`),
     )
     .transform((value) => new Date(value).toISOString());
@@ -68,7 +72,8 @@ export const date = (label) =>
 export const timeOfDay = (label) =>
   z.iso.time({ precision: -1, error: requiredOr(label, 'a time, as HH:mm') });
 
-const numberFromText = (value) => (typeof value === 'string' && value.trim() ? Number(value) : value);
+const numberFromText = (value) =>
+  typeof value === 'string' && value.trim() ? Number(value) : value;
 
 export const number = (label, min, max) => {
   const error = requiredOr(label, `a number from ${min} to ${max}`);
@@ -91,7 +96,9 @@ export const decimal = (label, places = 3) => {
           .trim()
           .replace(/,(\d{1,2})$/, '.$1')
       : value;
-  return z.preprocess(asText, z.string({ error }).regex(digits)).transform((value) => Big(value).toFixed());
+  return z
+    .preprocess(asText, z.string({ error }).regex(digits))
+    .transform((value) => Big(value).toFixed());
 };
 
 export const money = (label) => decimal(label).transform(formatAmount);
@@ -100,7 +107,10 @@ export const flag = (label) => z.boolean(`${label} must be true or false`);
 
 /** For query strings: `a,b` as a list. */
 export const commaList = (item) =>
-  z.preprocess((value) => (typeof value === 'string' ? value.split(',') : value), z.array(item).max(50));
+  z.preprocess(
+    (value) => (typeof value === 'string' ? value.split(',') : value),
+    z.array(item).max(50),
+  );
 
 export const pageQuery = z.object({
   limit: wholeNumber('Limit', 1, MAX_PAGE_SIZE).default(50),
@@ -116,12 +126,15 @@ export const searchKey = (value) =>
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '');
 
-const fieldOf = (path) => (typeof path.at(-1) === 'number' ? fieldOf(path.slice(0, -1)) : path.join('.'));
+const fieldOf = (path) =>
+  typeof path.at(-1) === 'number' ? fieldOf(path.slice(0, -1)) : path.join('.');
 
 /** Returns the clean value, or throws with the first message for each field. */
 export const parseFields = (schema, input) => {
   const { success, data, error } = schema.safeParse(input);
   if (success) return data;
   const issues = error.issues.slice(0, 100).reverse();
-  throw fieldProblem(Object.fromEntries(issues.map(({ path, message }) => [fieldOf(path) || 'body', message])));
+  throw fieldProblem(
+    Object.fromEntries(issues.map(({ path, message }) => [fieldOf(path) || 'body', message])),
+  );
 };

@@ -35,7 +35,10 @@ export const problem = defineProblems({
 
 export const fieldProblem = (fields) => {
   const messages = Object.values(fields);
-  return problem('invalid_input', { fields, ...(messages.length === 1 && { message: messages[0] }) });
+  return problem('invalid_input', {
+    fields,
+    ...(messages.length === 1 && { message: messages[0] }),
+  });
 };
 
 export const found = (record) => {

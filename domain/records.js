@@ -21,6 +21,7 @@ export const groupBy = (records, name) => {
 export const differences = (record, changes) =>
   Object.fromEntries(
     Object.entries(changes).filter(
-      ([name, value]) => value !== undefined && JSON.stringify(value) !== JSON.stringify(record[name]),
+      ([name, value]) =>
+        value !== undefined && JSON.stringify(value) !== JSON.stringify(record[name]),
     ),
   );

@@ -4,6 +4,8 @@ export const countOf = (count, singular, plural = `${singular}s`) =>
   `${count} ${count === 1 ? singular : plural}`;
 
 export const joinWords = (words, conjunction = 'and') =>
-  words.length > 1 ? `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}` : (words[0] ?? '');
+  words.length > 1
+    ? `${words.slice(0, -1).join(', ')} ${conjunction} ${words.at(-1)}`
+    : (words[0] ?? '');
 
 export const sentenceCase = (words) => words.charAt(0).toUpperCase() + words.slice(1);

@@ -7,11 +7,14 @@ import { version } from '../src/config/version.js';
 
 dotenv.config({ quiet: true });
 
-program.name('interpreter-scheduling').description('Scheduling and dispatch for interpreting agencies').version(version);
+program
+  .name('interpreter-scheduling')
+  .description('Scheduling and dispatch for interpreting agencies')
+  .version(version);
 
 program
   .command('serve')
-  .description('serve the API and the web app')
+  .description('serve the API')
   .action(() => serve(readSettings(process.env)));
 
 try {

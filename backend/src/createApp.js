@@ -21,7 +21,10 @@ const contentSecurityPolicy = {
 const requestLog = (logger) =>
   pinoHttp({
     logger,
-    serializers: { req: ({ method }) => ({ method }), res: ({ statusCode, raw }) => ({ statusCode, route: raw.req.route?.path }) },
+    serializers: {
+      req: ({ method }) => ({ method }),
+      res: ({ statusCode, raw }) => ({ statusCode, route: raw.req.route?.path }),
+    },
   });
 
 export const createApp = (runtime) => {
@@ -35,9 +38,12 @@ export const createApp = (runtime) => {
 
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', webApp());
-  for (const route of runtime.features.flatMap(({ routes = [] }) => routes)) mountRoute(app, runtime, route);
+  for (const route of runtime.features.flatMap(({ routes = [] }) => routes))
+    mountRoute(app, runtime, route);
 
-  app.use((_request, _response, next) => next(problem('not_found', { message: 'There is no such call.' })));
+  app.use((_request, _response, next) =>
+    next(problem('not_found', { message: 'There is no such call.' })),
+  );
   app.use(replyWithProblem(runtime.logger));
   return app;
 };

@@ -17,7 +17,9 @@ export const startServer = async (runtime, { timedWork = true } = {}) => {
   } catch (error) {
     await runtime.db.destroy();
     throw new StartupError(
-      error.code === 'EADDRINUSE' ? `Port ${port} is in use. Set PORT to another.` : `Cannot listen on ${host}:${port}: ${error.message}`,
+      error.code === 'EADDRINUSE'
+        ? `Port ${port} is in use. Set PORT to another.`
+        : `Cannot listen on ${host}:${port}: ${error.message}`,
     );
   }
   const stopSweeps = timedWork ? startSweeps(runtime) : null;

@@ -11,17 +11,31 @@ export const apiClient = (url, token, fetchWith = fetch) => {
     const isForm = typeof body?.append === 'function';
     const response = await fetchWith(url + path, {
       method,
-      headers: { ...(token && { Authorization: `Bearer ${token}` }), ...(body !== undefined && !isForm && { 'Content-Type': 'application/json' }), ...headers },
+      headers: {
+        ...(token && { Authorization: `Bearer ${token}` }),
+        ...(body !== undefined && !isForm && { 'Content-Type': 'application/json' }),
+        ...headers,
+      },
       body: isForm || body === undefined ? body : JSON.stringify(body),
     });
     const isJson = response.headers.get('content-type')?.includes('json');
-    return { status: response.status, headers: response.headers, body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()) };
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: isJson ? await response.json() : Buffer.from(await response.arrayBuffer()),
+    };
   };
-  const orThrow = (method) => async (path, ...rest) => {
-    const { status, body } = await send(method)(path, ...rest);
-    if (status >= 400) throw new Error(`${method} ${path} gave ${status}: ${JSON.stringify(body)}`);
-    return body;
-  };
-  const verbs = (make) => Object.fromEntries(['get', 'post', 'put', 'patch', 'delete'].map((verb) => [verb, make(verb.toUpperCase())]));
+  const orThrow =
+    (method) =>
+    async (path, ...rest) => {
+      const { status, body } = await send(method)(path, ...rest);
+      if (status >= 400)
+        throw new Error(`${method} ${path} gave ${status}: ${JSON.stringify(body)}`);
+      return body;
+    };
+  const verbs = (make) =>
+    Object.fromEntries(
+      ['get', 'post', 'put', 'patch', 'delete'].map((verb) => [verb, make(verb.toUpperCase())]),
+    );
   return { url, token, ...verbs(orThrow), attempt: verbs(send) };
 };

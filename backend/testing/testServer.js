@@ -25,7 +25,13 @@ export const startTestServer = async ({ now = TEST_NOW, environment, logDestinat
   const database = await createTestDatabase();
   const clock = settableClock(now);
   const start = async (port) => {
-    const settings = readSettings({ PORT: String(port), SIGN_IN_FIXED_CODE: FIXED_CODE, LOG_LEVEL: 'error', ...database.environment, ...environment });
+    const settings = readSettings({
+      PORT: String(port),
+      SIGN_IN_FIXED_CODE: FIXED_CODE,
+      LOG_LEVEL: 'error',
+      ...database.environment,
+      ...environment,
+    });
     const runtime = await openRuntime(settings, { clock, logDestination });
     return { runtime, ...(await startServer(runtime, { timedWork: false })) };
   };
@@ -38,7 +44,10 @@ export const startTestServer = async ({ now = TEST_NOW, environment, logDestinat
       return running.runtime;
     },
     sweep: () => runSweeps(running.runtime),
-    pushesTo: ({ id }) => running.runtime.gateways.push.sent.filter(({ userId }) => userId === id).map(({ payload }) => payload),
+    pushesTo: ({ id }) =>
+      running.runtime.gateways.push.sent
+        .filter(({ userId }) => userId === id)
+        .map(({ payload }) => payload),
     restart: async () => {
       await running.stop();
       running = await start(running.port);

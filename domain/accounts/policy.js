@@ -21,4 +21,5 @@ export const INVITE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
 
 export const normaliseInviteCode = (typed) => typed.replace(/[\s\-‐-―]/g, '').toUpperCase();
 
-export const isInviteUsable = (invite, now) => !invite.usedBy && !invite.revokedAt && now < invite.expiresAt;
+export const isInviteUsable = (invite, now) =>
+  !invite.usedBy && !invite.revokedAt && now < invite.expiresAt;

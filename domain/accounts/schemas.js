@@ -21,7 +21,10 @@ export const codeRequestSchema = z.object({ email });
 
 export const codeCheckSchema = z.object({
   email,
-  code: text('Code').regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `The code has ${CODE_LENGTH} digits`),
+  code: text('Code').regex(
+    new RegExp(`^\\d{${CODE_LENGTH}}$`),
+    `The code has ${CODE_LENGTH} digits`,
+  ),
 });
 
 export const agencySchema = z.object({
@@ -42,7 +45,10 @@ export const redeemSchema = z.object({ code: z.string('Invite not valid') });
 export const adminProfileSchema = z.object({ name: text('Name', 120), phone: optional(phone) });
 
 export const providerProfileSchema = adminProfileSchema.extend({
-  serviceTypes: listOf('Service types', oneOf('Service type', SERVICE_TYPES), { min: 1, max: 10 }).transform(unique),
+  serviceTypes: listOf('Service types', oneOf('Service type', SERVICE_TYPES), {
+    min: 1,
+    max: 10,
+  }).transform(unique),
   languages: listOf('Languages', text('Language', 60), { max: 30 }),
   payRate: money('Hourly rate'),
   homeAddress: optional(text('Home base', 300)),

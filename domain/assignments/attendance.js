@@ -13,7 +13,8 @@ export const reasonSchema = z.object({ reason: optional(text('Reason', 1000)) })
 
 export const returnSchemaFor = (job, now) =>
   reasonSchema.refine(
-    ({ reason }) => !isLateReturn(job, now) || [...(reason ?? '')].length >= LATE_RETURN_REASON_LENGTH,
+    ({ reason }) =>
+      !isLateReturn(job, now) || [...(reason ?? '')].length >= LATE_RETURN_REASON_LENGTH,
     {
       path: ['reason'],
       message: `Within ${LATE_RETURN_HOURS} hours of the start, give a reason of at least ${LATE_RETURN_REASON_LENGTH} characters`,

@@ -9,19 +9,63 @@ const OVERDUE_CHECK_OUT_MINUTES = 30;
 
 const since = (instant, now) => formatDuration(minutesBetween(instant, now));
 const stillToFill = (job, now) => isUnfilled(job) && job.end > now;
-const leftOpen = (reason) => (job, now) => stillToFill(job, now) && job.status === 'open' && job.unfilledReason === reason;
+const leftOpen = (reason) => (job, now) =>
+  stillToFill(job, now) && job.status === 'open' && job.unfilledReason === reason;
 
 const CONCERNS = [
-  { kind: 'late-check-in', applies: (job, now) => job.status === 'accepted' && addMinutes(job.start, LATE_CHECK_IN_MINUTES) <= now && job.end > now, message: (job, now) => `Not checked in, ${since(job.start, now)} after the start` },
-  { kind: 'at-risk', applies: (job, now) => isBooked(job) && job.atRiskReason && job.end > now, message: (job) => `At risk: ${job.atRiskReason}` },
+  {
+    kind: 'late-check-in',
+    applies: (job, now) =>
+      job.status === 'accepted' &&
+      addMinutes(job.start, LATE_CHECK_IN_MINUTES) <= now &&
+      job.end > now,
+    message: (job, now) => `Not checked in, ${since(job.start, now)} after the start`,
+  },
+  {
+    kind: 'at-risk',
+    applies: (job, now) => isBooked(job) && job.atRiskReason && job.end > now,
+    message: (job) => `At risk: ${job.atRiskReason}`,
+  },
   { kind: 'returned', applies: leftOpen('returned'), message: () => 'Returned by the provider' },
-  { kind: 'everyone-declined', applies: leftOpen('declined'), message: () => 'Everyone declined or let the offer expire' },
-  { kind: 'nobody-left', applies: leftOpen('nobody-left'), message: () => 'Auto-offer has nobody left to ask' },
-  { kind: 'unfilled', applies: (job, now) => stillToFill(job, now) && job.start <= addHours(now, STARTING_SOON_HOURS), message: (job, now) => (job.start <= now ? `Unfilled, and began ${since(job.start, now)} ago` : `Unfilled, and starts in ${since(now, job.start)}`) },
-  { kind: 'unacknowledged', applies: (job, now) => isBooked(job) && job.awaitingAcknowledgement && job.end > now, message: () => 'The provider has not acknowledged a change' },
-  { kind: 'correction-requested', applies: (job) => job.correctionRequest, message: () => 'The provider asks for a time correction' },
-  { kind: 'overdue-check-out', applies: (job, now) => job.status === 'in_progress' && addMinutes(job.end, OVERDUE_CHECK_OUT_MINUTES) <= now, message: (job, now) => `Not checked out, ${since(job.end, now)} after the end` },
-  { kind: 'never-checked-in', applies: (job, now) => job.status === 'accepted' && job.end <= now, message: () => 'Ended with no check-in' },
+  {
+    kind: 'everyone-declined',
+    applies: leftOpen('declined'),
+    message: () => 'Everyone declined or let the offer expire',
+  },
+  {
+    kind: 'nobody-left',
+    applies: leftOpen('nobody-left'),
+    message: () => 'Auto-offer has nobody left to ask',
+  },
+  {
+    kind: 'unfilled',
+    applies: (job, now) => stillToFill(job, now) && job.start <= addHours(now, STARTING_SOON_HOURS),
+    message: (job, now) =>
+      job.start <= now
+        ? `Unfilled, and began ${since(job.start, now)} ago`
+        : `Unfilled, and starts in ${since(now, job.start)}`,
+  },
+  {
+    kind: 'unacknowledged',
+    applies: (job, now) => isBooked(job) && job.awaitingAcknowledgement && job.end > now,
+    message: () => 'The provider has not acknowledged a change',
+  },
+  {
+    kind: 'correction-requested',
+    applies: (job) => job.correctionRequest,
+    message: () => 'The provider asks for a time correction',
+  },
+  {
+    kind: 'overdue-check-out',
+    applies: (job, now) =>
+      job.status === 'in_progress' && addMinutes(job.end, OVERDUE_CHECK_OUT_MINUTES) <= now,
+    message: (job, now) => `Not checked out, ${since(job.end, now)} after the end`,
+  },
+  {
+    kind: 'never-checked-in',
+    applies: (job, now) => job.status === 'accepted' && job.end <= now,
+    message: () => 'Ended with no check-in',
+  },
 ];
 
 /** `{job, kind, message}` for each concern, keeping the order of `jobs` within a kind. An unfilled job is listed once. */

@@ -13,4 +13,11 @@ export const changesTime = touches(['start', 'end']);
 export const needsAcknowledging = touches([...TERMS, ...WORK]);
 
 /** Clears all that belongs to one provider's hold on a job. */
-export const NO_HOLDER = { providerId: null, acceptedAt: null, awaitingAcknowledgement: false, atRiskReason: null, atRiskProviderReason: null, correctionRequest: null };
+export const NO_HOLDER = {
+  providerId: null,
+  acceptedAt: null,
+  awaitingAcknowledgement: false,
+  atRiskReason: null,
+  atRiskProviderReason: null,
+  correctionRequest: null,
+};

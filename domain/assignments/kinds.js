@@ -1,4 +1,10 @@
-export const SERVICE_TYPES = ['interpreting', 'translation', 'co-navigation', 'note-taking', 'other'];
+export const SERVICE_TYPES = [
+  'interpreting',
+  'translation',
+  'co-navigation',
+  'note-taking',
+  'other',
+];
 
 export const MODE_LABELS = { 'on-site': 'On site', video: 'Video', phone: 'Phone' };
 

@@ -3,7 +3,10 @@ import { defineProblems } from '../problems.js';
 export const dispatchProblem = defineProblems({
   address_must_geocode: [400, 'address must geocode'],
   already_taken: [409, 'Already taken'],
-  already_started: [409, 'This job has already started, so it cannot be offered. Assign it directly.'],
+  already_started: [
+    409,
+    'This job has already started, so it cannot be offered. Assign it directly.',
+  ],
   assignment_cancelled: [409, 'This job was cancelled.'],
   wrong_assignment_status: [409, 'That cannot be done to this job now.'],
   stale_assignment: [409, 'Someone changed this job while you had it open.'],

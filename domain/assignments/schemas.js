@@ -34,16 +34,24 @@ const withSpanChecks = (schema, [from, to], order) => {
     path: [to],
     message,
     when: ({ value, issues }) =>
-      Boolean(value?.[from] && value[to]) && !issues.some(({ path }) => [from, to].includes(path?.[0])),
+      Boolean(value?.[from] && value[to]) &&
+      !issues.some(({ path }) => [from, to].includes(path?.[0])),
   });
   return schema
     .refine((value) => value[from] < value[to], check(order))
-    .refine((value) => !isLongerThanLimit(value[from], value[to]), check(`A job can last at most ${MAX_JOB_DAYS} days`));
+    .refine(
+      (value) => !isLongerThanLimit(value[from], value[to]),
+      check(`A job can last at most ${MAX_JOB_DAYS} days`),
+    );
 };
 
-export const withJobTimeChecks = (schema) => withSpanChecks(schema, ['start', 'end'], 'End must be after start');
+export const withJobTimeChecks = (schema) =>
+  withSpanChecks(schema, ['start', 'end'], 'End must be after start');
 
-export const pinFields = { lat: optional(number('Latitude', -90, 90)), lng: optional(number('Longitude', -180, 180)) };
+export const pinFields = {
+  lat: optional(number('Latitude', -90, 90)),
+  lng: optional(number('Longitude', -180, 180)),
+};
 
 export const withPinCheck = (schema) =>
   schema.refine(({ lat, lng }) => (lat == null) === (lng == null), {
@@ -95,7 +103,9 @@ export const SEAT_FIELDS = [
   'payRate',
 ];
 
-export const seatSchema = assignmentFields.pick(Object.fromEntries(SEAT_FIELDS.map((name) => [name, true]))).partial();
+export const seatSchema = assignmentFields
+  .pick(Object.fromEntries(SEAT_FIELDS.map((name) => [name, true])))
+  .partial();
 
 const repeatSchema = z.object({
   weekdays: listOf('Days', wholeNumber('Weekday', 0, 6), { min: 1, max: 7 }),
@@ -128,12 +138,18 @@ export const assignmentEditSchema = withPinCheck(
 export const versionSchema = z.object({ version });
 
 export const offersSchema = z.object({
-  providerIds: listOf('Providers', recordId('Provider'), { min: 1, max: MAX_PENDING_OFFERS }).transform(unique),
+  providerIds: listOf('Providers', recordId('Provider'), {
+    min: 1,
+    max: MAX_PENDING_OFFERS,
+  }).transform(unique),
 });
 
 export const reassignSchema = z.object({ providerId: recordId('Provider') });
 
-export const cancelSchema = reasonSchema.extend({ billable: flag('Billable').optional(), ...scopeFields });
+export const cancelSchema = reasonSchema.extend({
+  billable: flag('Billable').optional(),
+  ...scopeFields,
+});
 
 export const checkOutSchema = z.object({ noShow: flag('No-show').default(false) });
 

@@ -1,6 +1,15 @@
 // Turns one booking into its assignments: one for each date and seat.
 import { fieldProblem } from '../problems.js';
-import { addDays, datesBetween, daysBetween, localDate, localInstant, localTime, SKIPPED_TIME_MESSAGE, weekdayOf } from '../time/calendar.js';
+import {
+  addDays,
+  datesBetween,
+  daysBetween,
+  localDate,
+  localInstant,
+  localTime,
+  SKIPPED_TIME_MESSAGE,
+  weekdayOf,
+} from '../time/calendar.js';
 import { formatDate } from '../time/format.js';
 
 export const MAX_SERIES_DATES = 200;
@@ -16,28 +25,46 @@ export const timesOnDate = ({ start, end }, date, timeZone) => {
   };
   const skipped = ['start', 'end'].find((field) => !times[field]);
   if (skipped) throw fieldProblem({ [skipped]: `${formatDate(date)}: ${SKIPPED_TIME_MESSAGE}` });
-  if (times.end <= times.start) throw fieldProblem({ end: `${formatDate(date)}: End must be after start` });
+  if (times.end <= times.start)
+    throw fieldProblem({ end: `${formatDate(date)}: End must be after start` });
   return times;
 };
 
 export const seriesDates = (firstDate, { weekdays, until, skipDates }) => {
   const refuse = (message) => fieldProblem({ 'repeat.until': message });
-  if (daysBetween(firstDate, until) > MAX_SERIES_DAYS) throw refuse(`A series can run for at most ${MAX_SERIES_DAYS} days`);
-  const dates = datesBetween(firstDate, until).filter((date) => weekdays.includes(weekdayOf(date)) && !skipDates.includes(date));
+  if (daysBetween(firstDate, until) > MAX_SERIES_DAYS)
+    throw refuse(`A series can run for at most ${MAX_SERIES_DAYS} days`);
+  const dates = datesBetween(firstDate, until).filter(
+    (date) => weekdays.includes(weekdayOf(date)) && !skipDates.includes(date),
+  );
   if (!dates.length) throw refuse('None of the chosen days falls between the start and this date');
-  if (dates.length > MAX_SERIES_DATES) throw refuse(`A series can have at most ${MAX_SERIES_DATES} dates`);
+  if (dates.length > MAX_SERIES_DATES)
+    throw refuse(`A series can have at most ${MAX_SERIES_DATES} dates`);
   return dates;
 };
 
 export const expandBooking = ({ extraSeats = [], repeat, ...job }, timeZone, newId) => {
-  const occurrences = repeat ? seriesDates(localDate(job.start, timeZone), repeat).map((date) => timesOnDate(job, date, timeZone)) : [{}];
+  const occurrences = repeat
+    ? seriesDates(localDate(job.start, timeZone), repeat).map((date) =>
+        timesOnDate(job, date, timeZone),
+      )
+    : [{}];
   const seats = [{}, ...extraSeats.map((seat) => ({ seatLabel: null, ...seat }))];
   if (occurrences.length * seats.length > MAX_BOOKING_ASSIGNMENTS) {
-    throw fieldProblem({ 'repeat.until': `Dates times seats can be at most ${MAX_BOOKING_ASSIGNMENTS}` });
+    throw fieldProblem({
+      'repeat.until': `Dates times seats can be at most ${MAX_BOOKING_ASSIGNMENTS}`,
+    });
   }
   const seriesId = repeat ? newId() : null;
   return occurrences.flatMap((times) => {
     const teamId = seats.length > 1 ? newId() : null;
-    return seats.map((seat, index) => ({ ...job, ...times, ...seat, seriesId, teamId, seat: index + 1 }));
+    return seats.map((seat, index) => ({
+      ...job,
+      ...times,
+      ...seat,
+      seriesId,
+      teamId,
+      seat: index + 1,
+    }));
   });
 };

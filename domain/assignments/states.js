@@ -25,7 +25,8 @@ export const statusWords = (status) => status.replace('_', ' ');
 export const isUnfilled = ({ status }) => UNFILLED_STATUSES.includes(status);
 export const isBooked = ({ status }) => BOOKED_STATUSES.includes(status);
 export const isEditable = ({ status }) => EDITABLE_STATUSES.includes(status);
-export const isHeldBy = (job, providerId) => job.providerId === providerId && HELD_STATUSES.includes(job.status);
+export const isHeldBy = (job, providerId) =>
+  job.providerId === providerId && HELD_STATUSES.includes(job.status);
 
 export const allows = ({ status }, action) => TRANSITIONS[action].from.includes(status);
 

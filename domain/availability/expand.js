@@ -15,7 +15,9 @@ const dayOf = (date, timeZone) => {
 export const availabilityWithin = (span, timeZone) => {
   // An overnight block from the day before can reach into the span.
   const first = addDays(localDate(span.start, timeZone), -1);
-  const days = datesBetween(first, addDays(localDate(span.end, timeZone), 1)).map((date) => dayOf(date, timeZone));
+  const days = datesBetween(first, addDays(localDate(span.end, timeZone), 1)).map((date) =>
+    dayOf(date, timeZone),
+  );
 
   return (blocks) => {
     const weekly = { available: [], unavailable: [] };
@@ -32,7 +34,10 @@ export const availabilityWithin = (span, timeZone) => {
     const usual = subtractRanges(weekly.available, weekly.unavailable);
     return {
       available: subtractRanges(mergeRanges([...usual, ...dated.available]), dated.unavailable),
-      unavailable: mergeRanges([...subtractRanges(weekly.unavailable, dated.available), ...dated.unavailable]),
+      unavailable: mergeRanges([
+        ...subtractRanges(weekly.unavailable, dated.available),
+        ...dated.unavailable,
+      ]),
     };
   };
 };

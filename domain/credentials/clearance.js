@@ -22,17 +22,31 @@ const lastsFor = ({ expiresOn }, need) => !expiresOn || expiresOn >= need.lastDa
 const clears = (credential, need) =>
   isOfType(credential, need) && credential.verifiedAt != null && lastsFor(credential, need);
 
-export const meetsNeed = (credentials, need) => credentials.some((credential) => clears(credential, need));
+export const meetsNeed = (credentials, need) =>
+  credentials.some((credential) => clears(credential, need));
 
 /** Says why the need is met or not. `fix` names a record that a dispatcher can act on. */
 export const explainNeed = (credentials, need) => {
   if (meetsNeed(credentials, need)) return { passed: true, text: `${need.label}: verified` };
   const held = credentials.filter((credential) => isOfType(credential, need));
-  const pending = held.find((credential) => credential.status === 'pending' && lastsFor(credential, need));
+  const pending = held.find(
+    (credential) => credential.status === 'pending' && lastsFor(credential, need),
+  );
   if (pending) {
-    return { passed: false, text: `${need.label}: credential awaiting review`, fix: { kind: 'credential', id: pending.id } };
+    return {
+      passed: false,
+      text: `${need.label}: credential awaiting review`,
+      fix: { kind: 'credential', id: pending.id },
+    };
   }
   const lapsed = held.find((credential) => !lastsFor(credential, need));
-  if (lapsed) return { passed: false, text: `${need.label}: valid only until ${formatDate(lapsed.expiresOn)}` };
-  return { passed: false, text: `${need.label}: ${held.length ? 'credential rejected' : 'no credential on file'}` };
+  if (lapsed)
+    return {
+      passed: false,
+      text: `${need.label}: valid only until ${formatDate(lapsed.expiresOn)}`,
+    };
+  return {
+    passed: false,
+    text: `${need.label}: ${held.length ? 'credential rejected' : 'no credential on file'}`,
+  };
 };

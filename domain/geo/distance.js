@@ -9,7 +9,8 @@ const PARKING_MINUTES = 5;
 export const distanceKm = (a, b) => {
   const northward = Math.sin(((b.lat - a.lat) * RADIANS) / 2);
   const eastward = Math.sin(((b.lng - a.lng) * RADIANS) / 2);
-  const haversine = northward ** 2 + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * eastward ** 2;
+  const haversine =
+    northward ** 2 + Math.cos(a.lat * RADIANS) * Math.cos(b.lat * RADIANS) * eastward ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 };
 

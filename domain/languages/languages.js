@@ -22,7 +22,11 @@ const CATALOGUE_BY_KEY = new Map(
 );
 
 const addedLanguages = (agency) =>
-  agency.customLanguages.map((name) => ({ code: `x-${wordsOf(name).join('-')}`, name, aliases: [] }));
+  agency.customLanguages.map((name) => ({
+    code: `x-${wordsOf(name).join('-')}`,
+    name,
+    aliases: [],
+  }));
 
 export const languagesOf = (agency) => [...addedLanguages(agency), ...LANGUAGE_CATALOGUE];
 

@@ -27,18 +27,25 @@ const worksInLanguages = {
   explain: (provider, needs) =>
     needs.languages.map((code) => {
       const passed = provider.languages.includes(code);
-      return { passed, text: `${passed ? 'Works' : 'Does not work'} in ${languageName(code, needs.agency)}` };
+      return {
+        passed,
+        text: `${passed ? 'Works' : 'Does not work'} in ${languageName(code, needs.agency)}`,
+      };
     }),
 };
 
 const holdsCredentials = {
   name: 'credential',
-  passes: (provider, needs) => needs.credentials.every((need) => meetsNeed(provider.credentials, need)),
-  explain: (provider, needs) => needs.credentials.map((need) => explainNeed(provider.credentials, need)),
+  passes: (provider, needs) =>
+    needs.credentials.every((need) => meetsNeed(provider.credentials, need)),
+  explain: (provider, needs) =>
+    needs.credentials.map((need) => explainNeed(provider.credentials, need)),
 };
 
 export const findClash = (provider, needs) =>
-  provider.bookings.find((booking) => overlaps(booking, needs) && !booking.completed && booking.id !== needs.id);
+  provider.bookings.find(
+    (booking) => overlaps(booking, needs) && !booking.completed && booking.id !== needs.id,
+  );
 
 export const describeClash = (booking, timeZone) =>
   `${booking.reference ? `Overlaps ${booking.reference}` : 'Busy elsewhere'}, ${formatSpan(booking, timeZone)}`;
@@ -64,22 +71,36 @@ const isNotOnDoNotSendList = {
   },
 };
 
-const HARD_RULES = [isActive, offersService, worksInLanguages, holdsCredentials, isFree, isNotOnDoNotSendList];
+const HARD_RULES = [
+  isActive,
+  offersService,
+  worksInLanguages,
+  holdsCredentials,
+  isFree,
+  isNotOnDoNotSendList,
+];
 
-export const isEligible = (provider, needs) => HARD_RULES.every((rule) => rule.passes(provider, needs));
+export const isEligible = (provider, needs) =>
+  HARD_RULES.every((rule) => rule.passes(provider, needs));
 
 export const countFailedRules = (provider, needs) =>
   HARD_RULES.reduce((count, rule) => count + (rule.passes(provider, needs) ? 0 : 1), 0);
 
 const linesOf = (rules, provider, needs) =>
-  rules.flatMap((rule) => rule.explain(provider, needs).map((line) => ({ rule: rule.name, ...line })));
+  rules.flatMap((rule) =>
+    rule.explain(provider, needs).map((line) => ({ rule: rule.name, ...line })),
+  );
 
 /** A line for each rule: `{rule, passed, text, fix?}`. */
 export const explainEligibility = (provider, needs) => linesOf(HARD_RULES, provider, needs);
 
 /** The failed lines alone; empty when the provider is eligible. */
 export const objectionsTo = (provider, needs) =>
-  linesOf(HARD_RULES.filter((rule) => !rule.passes(provider, needs)), provider, needs).filter((line) => !line.passed);
+  linesOf(
+    HARD_RULES.filter((rule) => !rule.passes(provider, needs)),
+    provider,
+    needs,
+  ).filter((line) => !line.passed);
 
 /** The objections that a provider may read. They never learn of a do-not-send list. */
 export const withoutPrivateObjections = (objections) =>

@@ -10,7 +10,8 @@ const minutesWithin = (bookings, span) =>
   bookings.reduce(
     (total, booking) =>
       overlaps(booking, span) && booking.id
-        ? total + (Math.min(booking.end, span.end) - Math.max(booking.start, span.start)) / MINUTE_MS
+        ? total +
+          (Math.min(booking.end, span.end) - Math.max(booking.start, span.start)) / MINUTE_MS
         : total,
     0,
   );
@@ -44,5 +45,6 @@ export const warningsOf = (fit) =>
   [
     fit.availability === 'unavailable' && 'Marked unavailable at this time',
     ...travelWarnings(fit.legs),
-    fit.beyondRadius && `${formatKm(fit.distanceKm)} away, beyond the ${fit.provider.travelRadiusKm} km travel radius`,
+    fit.beyondRadius &&
+      `${formatKm(fit.distanceKm)} away, beyond the ${fit.provider.travelRadiusKm} km travel radius`,
   ].filter(Boolean);

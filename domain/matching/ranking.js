@@ -21,7 +21,18 @@ const rating = (fit) => -(fit.provider.rating ?? UNRATED);
 const recentWork = (fit) => fit.weekMinutes;
 
 /** Lower is better; the first criterion that differs decides. */
-const CRITERIA = [availability, preference, continuity, tightTravel, radius, distance, staffFirst, rating, recentWork, kmOf];
+const CRITERIA = [
+  availability,
+  preference,
+  continuity,
+  tightTravel,
+  radius,
+  distance,
+  staffFirst,
+  rating,
+  recentWork,
+  kmOf,
+];
 
 export const compareFits = (agency) => (a, b) => {
   for (const criterion of CRITERIA) {
@@ -41,7 +52,11 @@ export const rankEligible = (providers, needs, continuityByProvider) =>
 /** For the ineligible: those who fail the fewest rules first, and the deactivated last. */
 export const byNearestMiss = (providers, needs) =>
   providers
-    .map((provider) => ({ provider, failures: countFailedRules(provider, needs), off: provider.active ? 0 : 1 }))
+    .map((provider) => ({
+      provider,
+      failures: countFailedRules(provider, needs),
+      off: provider.active ? 0 : 1,
+    }))
     .sort((a, b) => a.off - b.off || a.failures - b.failures)
     .map(({ provider }) => provider);
 

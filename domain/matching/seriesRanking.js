@@ -15,7 +15,10 @@ export const takeableDates = (dates) => {
   };
   return (provider) => {
     const hasTimeOff = provider.blocks.some(isOff);
-    return dates.filter((needs, index) => isEligible(provider, needs) && !(hasTimeOff && isUnavailable(provider.blocks, index)));
+    return dates.filter(
+      (needs, index) =>
+        isEligible(provider, needs) && !(hasTimeOff && isUnavailable(provider.blocks, index)),
+    );
   };
 };
 

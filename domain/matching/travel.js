@@ -7,7 +7,8 @@ import { HOUR_MS, MINUTE_MS } from '../time/instants.js';
 export const NEIGHBOUR_WINDOW_MS = 12 * HOUR_MS;
 
 /** A remote job has no site, and needs no travel to or from it. */
-export const travelMinutesBetween = (from, to) => (from && to ? travelMinutesForKm(distanceKm(from, to)) : 0);
+export const travelMinutesBetween = (from, to) =>
+  from && to ? travelMinutesForKm(distanceKm(from, to)) : 0;
 
 const legBetween = (earlier, later, booking) => {
   const gapMinutes = (later.start - earlier.end) / MINUTE_MS;
@@ -21,7 +22,8 @@ export const legsAround = (bookings, needs) => {
   let after = null;
   for (const booking of bookings) {
     if (booking.id === needs.id) continue;
-    if (booking.end <= needs.start && needs.start - booking.end <= NEIGHBOUR_WINDOW_MS) before = booking;
+    if (booking.end <= needs.start && needs.start - booking.end <= NEIGHBOUR_WINDOW_MS)
+      before = booking;
     if (booking.start >= needs.end) {
       if (booking.start - needs.end <= NEIGHBOUR_WINDOW_MS) after = booking;
       break;
@@ -38,4 +40,7 @@ const tightLegWarning = (leg, direction) =>
   `it takes about ${formatDuration(leg.travelMinutes)}`;
 
 export const travelWarnings = ({ before, after }) =>
-  [before?.tight && tightLegWarning(before, 'from'), after?.tight && tightLegWarning(after, 'to')].filter(Boolean);
+  [
+    before?.tight && tightLegWarning(before, 'from'),
+    after?.tight && tightLegWarning(after, 'to'),
+  ].filter(Boolean);

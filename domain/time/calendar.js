@@ -34,7 +34,8 @@ export const localInstant = (date, time, timeZone) => {
   return localTime(ms, timeZone) === time ? toInstant(ms) : null;
 };
 
-export const SKIPPED_TIME_MESSAGE = 'That time does not exist on this date, because the clocks go forward';
+export const SKIPPED_TIME_MESSAGE =
+  'That time does not exist on this date, because the clocks go forward';
 
 export const startOfDay = (date, timeZone) => toInstant(localMs(date, '00:00', timeZone));
 

@@ -8,7 +8,8 @@ export const formatDate = (date) => moment.utc(date).format('D MMM YYYY');
 export const formatDay = (date) => moment.utc(date).format('ddd D MMM');
 export const formatTime = (instant, timeZone) => moment.tz(instant, timeZone).format('HH:mm');
 export const formatZone = (instant, timeZone) => moment.tz(instant, timeZone).format('z');
-export const formatInstant = (instant, timeZone) => moment.tz(instant, timeZone).format('ddd D MMM, HH:mm z');
+export const formatInstant = (instant, timeZone) =>
+  moment.tz(instant, timeZone).format('ddd D MMM, HH:mm z');
 
 /** "09:00–10:30" */
 export const formatHours = ({ start, end }, timeZone) =>

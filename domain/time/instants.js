@@ -10,7 +10,8 @@ export const toInstant = (ms) => new Date(ms).toISOString();
 export const addMinutes = (instant, minutes) => toInstant(toMs(instant) + minutes * MINUTE_MS);
 export const addHours = (instant, hours) => addMinutes(instant, hours * 60);
 export const minutesBetween = (from, to) => (toMs(to) - toMs(from)) / MINUTE_MS;
-export const wholeMinute = (instant) => toInstant(Math.floor(toMs(instant) / MINUTE_MS) * MINUTE_MS);
+export const wholeMinute = (instant) =>
+  toInstant(Math.floor(toMs(instant) / MINUTE_MS) * MINUTE_MS);
 
 /** A record's start and end as a range in milliseconds. */
 export const rangeOf = ({ start, end }) => ({ start: toMs(start), end: toMs(end) });

@@ -12,7 +12,9 @@ const getMigrations = async () => {
   for (const file of await readdir(MIGRATIONS)) {
     const { up } = await import(new URL(file, MIGRATIONS).href);
     // Kysely wraps migrations in a transaction on PostgreSQL alone.
-    migrations[file.replace('.js', '')] = { up: (db) => (isPostgres(db) ? up(db) : db.transaction().execute(up)) };
+    migrations[file.replace('.js', '')] = {
+      up: (db) => (isPostgres(db) ? up(db) : db.transaction().execute(up)),
+    };
   }
   return migrations;
 };
@@ -20,7 +22,9 @@ const getMigrations = async () => {
 /** Opens the database that the settings name, and brings its schema up to date. */
 export const openDatabase = async ({ databaseUrl, dataDir }, logger) => {
   const db = new Kysely({
-    dialect: databaseUrl ? postgresDialect(postgresPool(databaseUrl, logger)) : sqliteDialect(dataDir),
+    dialect: databaseUrl
+      ? postgresDialect(postgresPool(databaseUrl, logger))
+      : sqliteDialect(dataDir),
   });
   const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
   if (error) {

@@ -21,4 +21,6 @@ export const postgresPool = (connectionString, logger) => {
 };
 
 export const postgresDialect = (pool) =>
-  Object.assign(new PostgresDialect({ pool }), { createQueryCompiler: () => new JsonParameterCompiler() });
+  Object.assign(new PostgresDialect({ pool }), {
+    createQueryCompiler: () => new JsonParameterCompiler(),
+  });

@@ -16,10 +16,12 @@ export const inChunks = async (items, run) => {
   return results.flat();
 };
 
-export const insertAll = (db, table, rows) => inChunks(rows, (chunk) => db.insertInto(table).values(chunk).execute());
+export const insertAll = (db, table, rows) =>
+  inChunks(rows, (chunk) => db.insertInto(table).values(chunk).execute());
 
 /** The rows of `query` whose `column` is among `values`, however many or few those are. */
-export const whereIn = (query, column, values) => inChunks(values, (chunk) => query.where(column, 'in', chunk).execute());
+export const whereIn = (query, column, values) =>
+  inChunks(values, (chunk) => query.where(column, 'in', chunk).execute());
 
 const badCursor = () => fieldProblem({ cursor: 'Cursor is not valid' });
 
@@ -34,11 +36,16 @@ export const pageOf = async (query, { limit, cursor }, columns, direction = 'asc
   let ordered = columns.reduce((partial, column) => partial.orderBy(column, direction), query);
   if (cursor) {
     const keys = sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
-    ordered = ordered.where(keys, direction === 'asc' ? '>' : '<', sql`(${sql.join(readCursor(cursor, columns.length))})`);
+    ordered = ordered.where(
+      keys,
+      direction === 'asc' ? '>' : '<',
+      sql`(${sql.join(readCursor(cursor, columns.length))})`,
+    );
   }
   const rows = await ordered.limit(limit + 1).execute();
   const items = rows.slice(0, limit);
-  const last = rows.length > limit && columns.map((column) => items.at(-1)[column.split('.').at(-1)]);
+  const last =
+    rows.length > limit && columns.map((column) => items.at(-1)[column.split('.').at(-1)]);
   return { items, nextCursor: last ? Buffer.from(last.join('\n')).toString('base64url') : null };
 };
 
@@ -46,8 +53,13 @@ export const pageOf = async (query, { limit, cursor }, columns, direction = 'asc
 export const sliceOf = (list, { limit, cursor = '0' }) => {
   if (!/^\d{1,9}$/.test(cursor)) throw badCursor();
   const end = Number(cursor) + limit;
-  return { items: list.slice(Number(cursor), end), nextCursor: end < list.length ? String(end) : null, total: list.length };
+  return {
+    items: list.slice(Number(cursor), end),
+    nextCursor: end < list.length ? String(end) : null,
+    total: list.length,
+  };
 };
 
 /** A case-blind "contains" on a column that holds `searchKey` text. */
-export const contains = (column, words) => sql`${sql.ref(column)} like ${`%${words.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+export const contains = (column, words) =>
+  sql`${sql.ref(column)} like ${`%${words.replace(/[!%_]/g, '!$&')}%`} escape '!'`;

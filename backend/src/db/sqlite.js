@@ -12,9 +12,12 @@ const encode = (value) => (typeof value === 'boolean' ? Number(value) : encodeJs
 
 const prepareTyped = (database, sql) => {
   const statement = database.prepare(sql);
-  const decoded = (statement.reader ? statement.columns() : []).filter(({ type }) => DECODERS[type]);
+  const decoded = (statement.reader ? statement.columns() : []).filter(
+    ({ type }) => DECODERS[type],
+  );
   const decode = (row) => {
-    for (const { name, type } of decoded) if (row[name] !== null) row[name] = DECODERS[type](row[name]);
+    for (const { name, type } of decoded)
+      if (row[name] !== null) row[name] = DECODERS[type](row[name]);
     return row;
   };
   return {
@@ -40,7 +43,15 @@ export const sqliteDialect = (dataDir) => {
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
 
-  const statements = new LRUCache({ maxSize: 2_000_000, sizeCalculation: (_, sql) => sql.length, memoMethod: (sql) => prepareTyped(file, sql) });
-  const config = { database: { prepare: (sql) => statements.memo(sql), close: () => file.close() } };
-  return Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config) });
+  const statements = new LRUCache({
+    maxSize: 2_000_000,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => prepareTyped(file, sql),
+  });
+  const config = {
+    database: { prepare: (sql) => statements.memo(sql), close: () => file.close() },
+  };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new ImmediateDriver(config),
+  });
 };

@@ -3,20 +3,25 @@ import { sql } from 'kysely';
 import { bytesType, keyType } from './dialect.js';
 
 const sqlType = (db, type) =>
-  ({ text: keyType(db), json: 'jsonb', float: 'double precision', bytes: bytesType(db) })[type] ?? type;
+  ({ text: keyType(db), json: 'jsonb', float: 'double precision', bytes: bytesType(db) })[type] ??
+  type;
 
 /**
  * A column is "type", "type?" when it may be null, "type=default" with an SQL default, or ">table"
  * for a foreign key. Instants, dates and decimals are text, so both databases keep them exactly.
  */
-const withColumn = (db) => (builder, [name, declaration]) => {
-  const [, table, type, nullable, fallback] = declaration.match(/^(?:>(\w+)|(\w+))(\?)?(?:=(.+))?$/);
-  return builder.addColumn(name, sqlType(db, type ?? 'text'), (column) => {
-    let built = nullable ? column : column.notNull();
-    if (table) built = built.references(`${table}.id`);
-    return fallback ? built.defaultTo(sql.raw(fallback)) : built;
-  });
-};
+const withColumn =
+  (db) =>
+  (builder, [name, declaration]) => {
+    const [, table, type, nullable, fallback] = declaration.match(
+      /^(?:>(\w+)|(\w+))(\?)?(?:=(.+))?$/,
+    );
+    return builder.addColumn(name, sqlType(db, type ?? 'text'), (column) => {
+      let built = nullable ? column : column.notNull();
+      if (table) built = built.references(`${table}.id`);
+      return fallback ? built.defaultTo(sql.raw(fallback)) : built;
+    });
+  };
 
 export const createTable = (db, table, columns, primaryKey = ['id']) =>
   Object.entries(columns)
@@ -25,7 +30,8 @@ export const createTable = (db, table, columns, primaryKey = ['id']) =>
     .execute();
 
 export const addColumns = async (db, table, columns) => {
-  for (const column of Object.entries(columns)) await withColumn(db)(db.schema.alterTable(table), column).execute();
+  for (const column of Object.entries(columns))
+    await withColumn(db)(db.schema.alterTable(table), column).execute();
 };
 
 export const createIndex = (db, table, name, columns, { unique, where } = {}) =>

@@ -12,5 +12,8 @@ export const createMail = ({ smtpUrl, mailFrom }) => {
     socketTimeout: TIMEOUT_MS,
   });
   // An address object is never split at commas, as text would be.
-  return { send: ({ to, subject, text }) => transport.sendMail({ from: mailFrom, to: { address: to }, subject, text }) };
+  return {
+    send: ({ to, subject, text }) =>
+      transport.sendMail({ from: mailFrom, to: { address: to }, subject, text }),
+  };
 };

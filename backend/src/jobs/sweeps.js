@@ -4,7 +4,9 @@ import { Cron } from 'croner';
 const EVERY_15_SECONDS = '*/15 * * * * *';
 
 export const runSweeps = async (runtime) => {
-  for (const [name, sweep] of runtime.features.flatMap(({ sweeps = {} }) => Object.entries(sweeps))) {
+  for (const [name, sweep] of runtime.features.flatMap(({ sweeps = {} }) =>
+    Object.entries(sweeps),
+  )) {
     try {
       await sweep(runtime);
     } catch (error) {

@@ -12,12 +12,18 @@ export const MEMBERS = ['admin', 'provider'];
 
 export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
 
-const rowById = (db, table, id) => db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+const rowById = (db, table, id) =>
+  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
 
 export const identify = async ({ db, clock }, token) => {
   const session =
     typeof token === 'string' &&
-    (await db.selectFrom('sessions').selectAll().where('tokenHash', '=', digest(token)).where('expiresAt', '>', clock.now()).executeTakeFirst());
+    (await db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('tokenHash', '=', digest(token))
+      .where('expiresAt', '>', clock.now())
+      .executeTakeFirst());
   if (!session) throw problem('unauthenticated');
   if (!session.userId) return { session };
 

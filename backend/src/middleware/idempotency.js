@@ -11,8 +11,20 @@ export const onlyOnce = async ({ db, session, now }, request, work) => {
 
   const { authId } = session;
   const key = digest(header);
-  const fingerprint = digest(JSON.stringify([request.method, request.originalUrl, request.body, request.file && digest(request.file.buffer)]));
-  const earlier = await db.selectFrom('idempotentReplies').selectAll().where('authId', '=', authId).where('key', '=', key).executeTakeFirst();
+  const fingerprint = digest(
+    JSON.stringify([
+      request.method,
+      request.originalUrl,
+      request.body,
+      request.file && digest(request.file.buffer),
+    ]),
+  );
+  const earlier = await db
+    .selectFrom('idempotentReplies')
+    .selectAll()
+    .where('authId', '=', authId)
+    .where('key', '=', key)
+    .executeTakeFirst();
   if (earlier) {
     if (earlier.fingerprint !== fingerprint) throw problem('idempotency_key_reused');
     return JSON.parse(earlier.reply);
@@ -21,7 +33,13 @@ export const onlyOnce = async ({ db, session, now }, request, work) => {
   const reply = (await work()) ?? {};
   await db
     .insertInto('idempotentReplies')
-    .values({ authId, key, fingerprint, reply: JSON.stringify(reply), expiresAt: addHours(now, REMEMBERED_HOURS) })
+    .values({
+      authId,
+      key,
+      fingerprint,
+      reply: JSON.stringify(reply),
+      expiresAt: addHours(now, REMEMBERED_HOURS),
+    })
     .execute();
   return reply;
 };

@@ -37,8 +37,13 @@ export const mountRoute = (app, runtime, route) => {
   const readBody = bodyReader(route);
 
   app[route.method](route.path, async (request, response) => {
-    const caller = await authorise(runtime, route.access, request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1]);
-    if (!Object.values(request.params).every((part) => pathPart.safeParse(part).success)) throw problem('not_found');
+    const caller = await authorise(
+      runtime,
+      route.access,
+      request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1],
+    );
+    if (!Object.values(request.params).every((part) => pathPart.safeParse(part).success))
+      throw problem('not_found');
     if (route.body || route.upload) await readBody(request, response);
 
     const input = {

@@ -10,15 +10,30 @@ const problemSchema = z.object({
   detail: z.string().optional(),
 });
 
-const UPLOAD = { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } };
+const UPLOAD = {
+  type: 'object',
+  required: ['file'],
+  properties: { file: { type: 'string', format: 'binary' } },
+};
 
 const jsonSchemaOf = (schema) => z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
 
 const parametersOf = ({ path, query }) => {
   const { properties = {}, required = [] } = query ? jsonSchemaOf(query) : {};
   return [
-    ...[...path.matchAll(/:(\w+)/g)].map(([, name]) => ({ name, in: 'path', required: true, schema: { type: 'string' } })),
-    ...Object.entries(properties).map(([name, schema]) => ({ name, in: 'query', required: required.includes(name), schema, explode: false })),
+    ...[...path.matchAll(/:(\w+)/g)].map(([, name]) => ({
+      name,
+      in: 'path',
+      required: true,
+      schema: { type: 'string' },
+    })),
+    ...Object.entries(properties).map(([name, schema]) => ({
+      name,
+      in: 'query',
+      required: required.includes(name),
+      schema,
+      explode: false,
+    })),
   ];
 };
 
@@ -44,8 +59,13 @@ export const openApiDocument = (features, version) => {
         parameters: parametersOf(route),
         ...(content && { requestBody: { content } }),
         responses: {
-          [route.status ?? 200]: { description: 'The record, or a page of records as {items, nextCursor}' },
-          default: { description: 'A refusal', content: { 'application/json': { schema: { $ref: '#/components/schemas/Problem' } } } },
+          [route.status ?? 200]: {
+            description: 'The record, or a page of records as {items, nextCursor}',
+          },
+          default: {
+            description: 'A refusal',
+            content: { 'application/json': { schema: { $ref: '#/components/schemas/Problem' } } },
+          },
         },
       });
     }

@@ -4,7 +4,8 @@ import { Problem, problem } from '#domain/problems.js';
 export const asProblem = (error, logger) => {
   if (error instanceof Problem) return error;
   // Express marks a path or a range that it cannot decode.
-  if (error.status >= 400 && error.status < 500) return problem(error.status === 404 ? 'not_found' : 'unreadable_request');
+  if (error.status >= 400 && error.status < 500)
+    return problem(error.status === 404 ? 'not_found' : 'unreadable_request');
   logger.error({ err: error }, 'request failed');
   return problem('internal_error');
 };

@@ -29,7 +29,9 @@ const uploadReader = ({ maxMb }) => {
       const message = `A file can be at most ${maxMb} MB`;
       throw error.code === 'LIMIT_FILE_SIZE'
         ? tooLarge(message, { file: message })
-        : problem('unreadable_request', { message: 'Send one file, as the multipart field "file".' });
+        : problem('unreadable_request', {
+            message: 'Send one file, as the multipart field "file".',
+          });
     }
     if (!request.file) throw fieldProblem({ file: 'Choose a file' });
   };

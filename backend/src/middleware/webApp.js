@@ -10,6 +10,11 @@ export const webApp = () =>
     .Router()
     .use(compression())
     // These files have their content's hash in their name.
-    .use('/_expo', express.static(`${WEB_BUILD}_expo`, { immutable: true, maxAge: '1y', fallthrough: false }))
+    .use(
+      '/_expo',
+      express.static(`${WEB_BUILD}_expo`, { immutable: true, maxAge: '1y', fallthrough: false }),
+    )
     .use(express.static(WEB_BUILD))
-    .get('/{*screen}', (_request, response) => response.sendFile('index.html', { root: WEB_BUILD }));
+    .get('/{*screen}', (_request, response) =>
+      response.sendFile('index.html', { root: WEB_BUILD }),
+    );

@@ -23,7 +23,11 @@ const listen = (runtime, socket, [name, { payload, handle }]) =>
   });
 
 export const attachSockets = (httpServer, runtime) => {
-  const io = new Server(httpServer, { serveClient: false, cors: { origin: '*' }, maxHttpBufferSize: MAX_MESSAGE_BYTES });
+  const io = new Server(httpServer, {
+    serveClient: false,
+    cors: { origin: '*' },
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+  });
   const events = runtime.features.flatMap(({ socketEvents = {} }) => Object.entries(socketEvents));
 
   io.use(async (socket, next) => {

@@ -22,7 +22,8 @@ export const createRuntime = ({ db, clock, settings, logger, gateways, features 
   const writingContext = (trx, caller, effects) => {
     const announcements = new Map();
     effects.push(() => {
-      for (const { rooms, change } of announcements.values()) live.emit('emit', [...rooms], 'record:changed', change);
+      for (const { rooms, change } of announcements.values())
+        live.emit('emit', [...rooms], 'record:changed', change);
     });
     const ctx = {
       ...read(caller),
@@ -31,7 +32,8 @@ export const createRuntime = ({ db, clock, settings, logger, gateways, features 
       /** Tells the agency's admins, and `userIds`, that a record changed. */
       announce: (kind, id, userIds = [], { admins = true } = {}) => {
         const key = `${kind}:${id}`;
-        if (!announcements.has(key)) announcements.set(key, { rooms: new Set(), change: { kind, id } });
+        if (!announcements.has(key))
+          announcements.set(key, { rooms: new Set(), change: { kind, id } });
         const { rooms } = announcements.get(key);
         if (admins) rooms.add(adminsRoom(ctx.agency.id));
         for (const userId of userIds) rooms.add(userRoom(userId));
@@ -64,7 +66,10 @@ export const createRuntime = ({ db, clock, settings, logger, gateways, features 
       const result = await db.transaction().execute(async (trx) => {
         const agency =
           caller.agency &&
-          (await locked(trx, trx.selectFrom('agencies').selectAll().where('id', '=', caller.agency.id)).executeTakeFirst());
+          (await locked(
+            trx,
+            trx.selectFrom('agencies').selectAll().where('id', '=', caller.agency.id),
+          ).executeTakeFirst());
         if (!agency && caller.session) await lockPerson(trx, caller.session.authId);
         return work(writingContext(trx, { ...caller, agency }, effects));
       });

@@ -11,7 +11,10 @@ const describeError = ({ name, code, message, stack }) => ({ name, code, message
 
 /** Everything that services need, without a listening port. Close it with `runtime.db.destroy()`. */
 export const openRuntime = async (settings, { clock = systemClock, logDestination } = {}) => {
-  const logger = pino({ level: settings.logLevel, serializers: { err: describeError } }, logDestination);
+  const logger = pino(
+    { level: settings.logLevel, serializers: { err: describeError } },
+    logDestination,
+  );
   const db = await openDatabase(settings, logger);
   const gateways = createGateways(settings, logger);
   return createRuntime({ db, clock, settings, logger, gateways, features: await loadFeatures() });

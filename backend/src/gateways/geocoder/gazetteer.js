@@ -25,7 +25,8 @@ const located = ({ lat, lng, state, town, region, postcode }) => ({
 });
 
 const splitPostcode = (words) => {
-  const plain = /^\d{5}$/.test(words.at(-2)) && /^\d{4}$/.test(words.at(-1)) ? words.slice(0, -1) : words;
+  const plain =
+    /^\d{5}$/.test(words.at(-2)) && /^\d{4}$/.test(words.at(-1)) ? words.slice(0, -1) : words;
   // Spreadsheets drop a leading zero.
   if (!/^\d{4,5}$/.test(plain.at(-1))) return { rest: words };
   return { rest: plain.slice(0, -1), postcode: us().postcodes.get(plain.at(-1).padStart(5, '0')) };
@@ -43,7 +44,8 @@ const locateInUs = (words) => {
     const named = town ?? townAtEnd(before, state, (key) => townsIn('US', key));
     if (named) return named;
   }
-  const agrees = postcode && (!rest.length || matchesAtEnd(rest, (key) => key === postcode.townKey).length);
+  const agrees =
+    postcode && (!rest.length || matchesAtEnd(rest, (key) => key === postcode.townKey).length);
   return agrees ? postcode : null;
 };
 
@@ -56,9 +58,14 @@ const locateUsCity = (name) => {
 const locateAbroad = (words, country) => {
   const named = words.filter((word) => !/\d/.test(word));
   const withRegion = [1, 2, 3].flatMap((length) =>
-    matchesAtEnd(named.slice(0, -length), (key) => townsIn(country, key).find((town) => namesRegion(keyOf(named.slice(-length)), town))),
+    matchesAtEnd(named.slice(0, -length), (key) =>
+      townsIn(country, key).find((town) => namesRegion(keyOf(named.slice(-length)), town)),
+    ),
   );
-  const alone = matchesAtEnd(named, (key) => townsIn(country, key).length === 1 && townsIn(country, key)[0]);
+  const alone = matchesAtEnd(
+    named,
+    (key) => townsIn(country, key).length === 1 && townsIn(country, key)[0],
+  );
   return (withRegion[0] ?? alone[0])?.value;
 };
 
@@ -70,9 +77,19 @@ const locate = (address, timeZone) => {
   if (inUs && homeCountries.includes('US')) return inUs;
 
   const [country] = matchesAtEnd(words, (key) => COUNTRY_BY_KEY.get(key));
-  if (country) return (country.value === 'US' ? locateInUs(country.before) : locateAbroad(country.before, country.value)) ?? inUs;
+  if (country)
+    return (
+      (country.value === 'US'
+        ? locateInUs(country.before)
+        : locateAbroad(country.before, country.value)) ?? inUs
+    );
   if (homeCountries.includes('US')) return locateUsCity(address.split(',').at(-1));
-  return homeCountries.slice(0, 3).map((code) => locateAbroad(words, code)).find(Boolean) ?? inUs;
+  return (
+    homeCountries
+      .slice(0, 3)
+      .map((code) => locateAbroad(words, code))
+      .find(Boolean) ?? inUs
+  );
 };
 
 /** `locate` gives `{lat, lng, precision, place, state}` or null. The zone hints at the country. */

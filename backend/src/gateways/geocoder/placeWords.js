@@ -1,12 +1,25 @@
 import { searchKey } from '#domain/fields.js';
 
-const SHORT_FORMS = { saint: 'st', sainte: 'ste', fort: 'ft', mount: 'mt', north: 'n', south: 's', east: 'e', west: 'w' };
+const SHORT_FORMS = {
+  saint: 'st',
+  sainte: 'ste',
+  fort: 'ft',
+  mount: 'mt',
+  north: 'n',
+  south: 's',
+  east: 'e',
+  west: 'w',
+};
 const LONGEST_NAME_IN_WORDS = 5;
 
-export const wordsOf = (text) => searchKey(text).replace(/['’.]/g, '').match(/[\p{L}\p{N}]+/gu) ?? [];
+export const wordsOf = (text) =>
+  searchKey(text)
+    .replace(/['’.]/g, '')
+    .match(/[\p{L}\p{N}]+/gu) ?? [];
 
 /** The same for "St. Paul" and "Saint Paul", or "McHenry" and "Mc Henry". */
-export const keyOf = (words) => words.map((word) => (Object.hasOwn(SHORT_FORMS, word) ? SHORT_FORMS[word] : word)).join('');
+export const keyOf = (words) =>
+  words.map((word) => (Object.hasOwn(SHORT_FORMS, word) ? SHORT_FORMS[word] : word)).join('');
 
 export const placeKey = (name) => keyOf(wordsOf(name));
 

@@ -7,8 +7,28 @@ import { userRoom } from '../../runtime/createRuntime.js';
 import { actAs } from '../auth/authService.js';
 import { providerChanged } from '../providers/roster.js';
 
-const AGENCY_FIELDS = ['id', 'name', 'timeZone', 'currency', 'createdAt', 'workingLanguage', 'customLanguages', 'preferStaff', 'teamAfterMinutes'];
-const USER_FIELDS = ['id', 'authId', 'agencyId', 'email', 'name', 'phone', 'role', 'active', 'profileComplete'];
+const AGENCY_FIELDS = [
+  'id',
+  'name',
+  'timeZone',
+  'currency',
+  'createdAt',
+  'workingLanguage',
+  'customLanguages',
+  'preferStaff',
+  'teamAfterMinutes',
+];
+const USER_FIELDS = [
+  'id',
+  'authId',
+  'agencyId',
+  'email',
+  'name',
+  'phone',
+  'role',
+  'active',
+  'profileComplete',
+];
 
 export const presentAgency = (agency) => pick(agency, AGENCY_FIELDS);
 export const presentUser = (user) => pick(user, USER_FIELDS);
@@ -16,10 +36,23 @@ export const presentUser = (user) => pick(user, USER_FIELDS);
 /** Adds the caller to an agency, for which the rest of the transaction and their token then act. */
 export const addMember = async (ctx, agency, { role, name }) => {
   const { db, session, now } = ctx;
-  const { email } = await db.selectFrom('people').select('email').where('id', '=', session.authId).executeTakeFirstOrThrow();
+  const { email } = await db
+    .selectFrom('people')
+    .select('email')
+    .where('id', '=', session.authId)
+    .executeTakeFirstOrThrow();
   const user = await db
     .insertInto('users')
-    .values({ id: newId(), authId: session.authId, agencyId: agency.id, email, name: name ?? email, role, profileComplete: Boolean(name), createdAt: now })
+    .values({
+      id: newId(),
+      authId: session.authId,
+      agencyId: agency.id,
+      email,
+      name: name ?? email,
+      role,
+      profileComplete: Boolean(name),
+      createdAt: now,
+    })
     .returningAll()
     .executeTakeFirstOrThrow();
   Object.assign(ctx, { agency, user });
@@ -34,19 +67,36 @@ export const addMember = async (ctx, agency, { role, name }) => {
 };
 
 export const createAgency = async (ctx, { adminName, ...fields }) => {
-  const agency = await ctx.db.insertInto('agencies').values({ id: newId(), ...fields, createdAt: ctx.now }).returningAll().executeTakeFirstOrThrow();
+  const agency = await ctx.db
+    .insertInto('agencies')
+    .values({ id: newId(), ...fields, createdAt: ctx.now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
   await addMember(ctx, agency, { role: 'admin', name: adminName });
   return presentAgency(agency);
 };
 
 const activeAdmins = ({ db, agency }) =>
-  db.selectFrom('users').select('id').where('agencyId', '=', agency.id).where('role', '=', 'admin').where('active', '=', true);
+  db
+    .selectFrom('users')
+    .select('id')
+    .where('agencyId', '=', agency.id)
+    .where('role', '=', 'admin')
+    .where('active', '=', true);
 
-export const activeAdminIds = async (ctx) => (await activeAdmins(ctx).execute()).map(({ id }) => id);
+export const activeAdminIds = async (ctx) =>
+  (await activeAdmins(ctx).execute()).map(({ id }) => id);
 
 export const setMemberActive = async (ctx, { id, role }, active) => {
   const user = found(
-    await ctx.db.updateTable('users').set({ active }).where('id', '=', id).where('agencyId', '=', ctx.agency.id).where('role', '=', role).returningAll().executeTakeFirst(),
+    await ctx.db
+      .updateTable('users')
+      .set({ active })
+      .where('id', '=', id)
+      .where('agencyId', '=', ctx.agency.id)
+      .where('role', '=', role)
+      .returningAll()
+      .executeTakeFirst(),
   );
   if (role === 'admin' && !(await activeAdminIds(ctx)).length) throw accountProblem('last_admin');
   if (role === 'provider') await providerChanged(ctx, [id]);

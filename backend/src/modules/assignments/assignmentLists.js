@@ -11,21 +11,30 @@ import { assignmentRows, findAssignment } from './assignmentStore.js';
 import { presentAssignments } from './assignmentViews.js';
 
 // The bound on `start` lets an index serve a question about `end`.
-const endingAfter = (query, instant) => query.where('end', '>', instant).where('start', '>', addHours(instant, -24 * MAX_JOB_DAYS));
+const endingAfter = (query, instant) =>
+  query.where('end', '>', instant).where('start', '>', addHours(instant, -24 * MAX_JOB_DAYS));
 
-const offeredTo = ({ db, user }) => db.selectFrom('offers').select('assignmentId').where('providerId', '=', user.id);
+const offeredTo = ({ db, user }) =>
+  db.selectFrom('offers').select('assignmentId').where('providerId', '=', user.id);
 
 // A provider's schedule: a job stays upcoming until it is checked out of, or has ended without them.
 const ownSchedule = (ctx, query, when) => {
-  const isUpcoming = (where) => where.or([where('status', '=', 'in_progress'), where.and([where('status', '=', 'accepted'), where('end', '>', ctx.now)])]);
+  const isUpcoming = (where) =>
+    where.or([
+      where('status', '=', 'in_progress'),
+      where.and([where('status', '=', 'accepted'), where('end', '>', ctx.now)]),
+    ]);
   const own = query.where('providerId', '=', ctx.user.id);
-  return own.where((where) => (when === 'upcoming' ? isUpcoming(where) : where.not(isUpcoming(where))));
+  return own.where((where) =>
+    when === 'upcoming' ? isUpcoming(where) : where.not(isUpcoming(where)),
+  );
 };
 
 const visibleRows = (ctx, { when, providerId, clientId, seriesId, search }) => {
   const rows = assignmentRows(ctx);
   // A provider cannot filter on what a stub hides.
-  if (!isAdmin(ctx)) return when ? ownSchedule(ctx, rows, when) : rows.where('id', 'in', offeredTo(ctx));
+  if (!isAdmin(ctx))
+    return when ? ownSchedule(ctx, rows, when) : rows.where('id', 'in', offeredTo(ctx));
   return rows
     .$if(when === 'upcoming', (query) => endingAfter(query, ctx.now))
     .$if(when === 'past', (query) => query.where('start', '<', ctx.now).where('end', '<=', ctx.now))
@@ -40,35 +49,75 @@ export const filteredAssignments = (ctx, { status, from, to, ...filters }) =>
   visibleRows(ctx, filters)
     .$if(Boolean(status?.length), (query) => query.where('status', 'in', status))
     .$if(Boolean(from), (query) => endingAfter(query, startOfDay(from, ctx.agency.timeZone)))
-    .$if(Boolean(to), (query) => query.where('start', '<', startOfDay(addDays(to, 1), ctx.agency.timeZone)));
+    .$if(Boolean(to), (query) =>
+      query.where('start', '<', startOfDay(addDays(to, 1), ctx.agency.timeZone)),
+    );
 
 export const listAssignments = async (ctx, query) => {
-  const page = await pageOf(filteredAssignments(ctx, query), query, ['start', 'id'], query.when === 'past' ? 'desc' : 'asc');
+  const page = await pageOf(
+    filteredAssignments(ctx, query),
+    query,
+    ['start', 'id'],
+    query.when === 'past' ? 'desc' : 'asc',
+  );
   return { ...page, items: await presentAssignments(ctx, page.items) };
 };
 
 export const countAssignments = async (ctx, filters) => {
-  const rows = await filteredAssignments(ctx, filters).clearSelect().select(({ fn }) => ['status', fn.countAll().as('count')]).groupBy('status').execute();
+  const rows = await filteredAssignments(ctx, filters)
+    .clearSelect()
+    .select(({ fn }) => ['status', fn.countAll().as('count')])
+    .groupBy('status')
+    .execute();
   const counts = indexBy(rows, 'status');
   const any = await assignmentRows(ctx).clearSelect().select('id').limit(1).executeTakeFirst();
-  return { byStatus: Object.fromEntries(STATUSES.map((status) => [status, counts.get(status)?.count ?? 0])), agencyHasAssignments: Boolean(any) };
+  return {
+    byStatus: Object.fromEntries(
+      STATUSES.map((status) => [status, counts.get(status)?.count ?? 0]),
+    ),
+    agencyHasAssignments: Boolean(any),
+  };
 };
 
 export const listAttention = async (ctx, page) => {
   const rows = assignmentRows(ctx);
   const unfilled = await endingAfter(rows.where('status', 'in', UNFILLED_STATUSES), ctx.now)
-    .where((where) => where.or([where('start', '<=', addHours(ctx.now, STARTING_SOON_HOURS)), where('unfilledReason', 'is not', null)]))
+    .where((where) =>
+      where.or([
+        where('start', '<=', addHours(ctx.now, STARTING_SOON_HOURS)),
+        where('unfilledReason', 'is not', null),
+      ]),
+    )
     .execute();
   const booked = await rows
     .where('status', 'in', BOOKED_STATUSES)
-    .where((where) => where.or([where('start', '<=', ctx.now), where('atRiskReason', 'is not', null), where('awaitingAcknowledgement', '=', true)]))
+    .where((where) =>
+      where.or([
+        where('start', '<=', ctx.now),
+        where('atRiskReason', 'is not', null),
+        where('awaitingAcknowledgement', '=', true),
+      ]),
+    )
     .execute();
   const corrections = await rows.where('correctionRequest', 'is not', null).execute();
-  const jobs = [...indexBy([...unfilled, ...booked, ...corrections], 'id').values()].sort((a, b) => (a.start + a.id < b.start + b.id ? -1 : 1));
+  const jobs = [...indexBy([...unfilled, ...booked, ...corrections], 'id').values()].sort((a, b) =>
+    a.start + a.id < b.start + b.id ? -1 : 1,
+  );
 
   const concerns = sliceOf(concernsAbout(jobs, ctx.now), page);
-  const views = await presentAssignments(ctx, concerns.items.map(({ job }) => job));
-  return { ...concerns, items: concerns.items.map(({ job, kind, message }, index) => ({ kind, assignmentId: job.id, message, assignment: views[index] })) };
+  const views = await presentAssignments(
+    ctx,
+    concerns.items.map(({ job }) => job),
+  );
+  return {
+    ...concerns,
+    items: concerns.items.map(({ job, kind, message }, index) => ({
+      kind,
+      assignmentId: job.id,
+      message,
+      assignment: views[index],
+    })),
+  };
 };
 
 export const listHistory = async (ctx, id, page) => {
@@ -76,7 +125,14 @@ export const listHistory = async (ctx, id, page) => {
   const entries = ctx.db
     .selectFrom('assignmentHistory')
     .leftJoin('users', 'users.id', 'actorId')
-    .select(['assignmentHistory.id', 'action', 'details', 'at', 'actorId', 'users.name as actorName'])
+    .select([
+      'assignmentHistory.id',
+      'action',
+      'details',
+      'at',
+      'actorId',
+      'users.name as actorName',
+    ])
     .where('assignmentId', '=', id);
   return pageOf(entries, page, ['at', 'assignmentHistory.id'], 'desc');
 };

@@ -10,13 +10,31 @@ import { findAssignment } from './assignmentStore.js';
 const valuesOf = (jobs, name) => unique(jobs.map((job) => job[name]).filter(Boolean));
 
 export const presentOffer = (offer, now) => ({
-  ...pick(offer, ['id', 'assignmentId', 'providerId', 'direct', 'sentAt', 'expiresAt', 'seenAt', 'closedAt', 'withdrawnReason', 'declineReason']),
+  ...pick(offer, [
+    'id',
+    'assignmentId',
+    'providerId',
+    'direct',
+    'sentAt',
+    'expiresAt',
+    'seenAt',
+    'closedAt',
+    'withdrawnReason',
+    'declineReason',
+  ]),
   status: offerStatusAt(offer, now),
 });
 
 /** The calling provider's latest offer of each job, by the job's id. */
 export const ownOffers = async ({ db, user }, jobs) =>
-  indexBy(await whereIn(db.selectFrom('offers').selectAll().where('providerId', '=', user.id).orderBy('id'), 'assignmentId', valuesOf(jobs, 'id')), 'assignmentId');
+  indexBy(
+    await whereIn(
+      db.selectFrom('offers').selectAll().where('providerId', '=', user.id).orderBy('id'),
+      'assignmentId',
+      valuesOf(jobs, 'id'),
+    ),
+    'assignmentId',
+  );
 
 /** A job and the caller's offer of it. A provider who never had one gets a 404; a direct assignment counts as one. */
 export const findOwnAssignment = async (ctx, id) => {
@@ -29,17 +47,43 @@ export const findOwnAssignment = async (ctx, id) => {
 const seatsByTeam = async ({ db }, jobs) =>
   groupBy(
     await whereIn(
-      db.selectFrom('assignments').leftJoin('users', 'users.id', 'providerId').select(['assignments.id', 'teamId', 'seat', 'seatLabel', 'status', 'users.name as providerName']).where('status', '!=', 'cancelled').orderBy('seat'),
+      db
+        .selectFrom('assignments')
+        .leftJoin('users', 'users.id', 'providerId')
+        .select([
+          'assignments.id',
+          'teamId',
+          'seat',
+          'seatLabel',
+          'status',
+          'users.name as providerName',
+        ])
+        .where('status', '!=', 'cancelled')
+        .orderBy('seat'),
       'teamId',
       valuesOf(jobs, 'teamId'),
     ),
     'teamId',
   );
 
-const teamOf = (seats, fields) => seats ? { size: seats.length, filled: seats.filter((seat) => seat.providerName).length, seats: seats.map((seat) => pick(seat, fields)) } : null;
+const teamOf = (seats, fields) =>
+  seats
+    ? {
+        size: seats.length,
+        filled: seats.filter((seat) => seat.providerName).length,
+        seats: seats.map((seat) => pick(seat, fields)),
+      }
+    : null;
 
 const presentToAdmin = async (ctx, jobs, teams) => {
-  const holders = indexBy(await whereIn(ctx.db.selectFrom('users').select(['id', 'name']), 'id', valuesOf(jobs, 'providerId')), 'id');
+  const holders = indexBy(
+    await whereIn(
+      ctx.db.selectFrom('users').select(['id', 'name']),
+      'id',
+      valuesOf(jobs, 'providerId'),
+    ),
+    'id',
+  );
   return jobs.map((job) => ({
     ...adminView(job),
     providerName: holders.get(job.providerId)?.name ?? null,
@@ -52,12 +96,16 @@ const presentToProvider = async (ctx, jobs, teams) => {
   return jobs.map((job) => {
     const offer = offers.get(job.id);
     const view = providerView(job, ctx.user.id, offer, ctx.now);
-    const team = view.view === 'full' ? teamOf(teams.get(job.teamId), ['seat', 'seatLabel', 'providerName']) : null;
+    const team =
+      view.view === 'full'
+        ? teamOf(teams.get(job.teamId), ['seat', 'seatLabel', 'providerName'])
+        : null;
     return { ...view, team, offer: offer ? presentOffer(offer, ctx.now) : null };
   });
 };
 
-export const presentAssignments = async (ctx, jobs) => (isAdmin(ctx) ? presentToAdmin : presentToProvider)(ctx, jobs, await seatsByTeam(ctx, jobs));
+export const presentAssignments = async (ctx, jobs) =>
+  (isAdmin(ctx) ? presentToAdmin : presentToProvider)(ctx, jobs, await seatsByTeam(ctx, jobs));
 
 export const showAssignment = async (ctx, id) => {
   const [view] = await presentAssignments(ctx, [await findAssignment(ctx, id)]);

@@ -15,7 +15,8 @@ import { findOwnAssignment } from './assignmentViews.js';
 
 const findHeld = async (ctx, id) => {
   const { job } = await findOwnAssignment(ctx, id);
-  if (!isHeldBy(job, ctx.user.id)) throw dispatchProblem(job.status === 'cancelled' ? 'assignment_cancelled' : 'not_holder');
+  if (!isHeldBy(job, ctx.user.id))
+    throw dispatchProblem(job.status === 'cancelled' ? 'assignment_cancelled' : 'not_holder');
   return job;
 };
 
@@ -23,16 +24,30 @@ export const returnAssignment = async (ctx, id, input) => {
   const job = await findHeld(ctx, id);
   const status = statusAfter(job, 'return');
   const { reason = null } = parseFields(returnSchemaFor(job, ctx.now), input);
-  await ctx.db.insertInto('returnEvents').values({ id: newId(), assignmentId: id, providerId: ctx.user.id, reason, at: ctx.now }).execute();
+  await ctx.db
+    .insertInto('returnEvents')
+    .values({ id: newId(), assignmentId: id, providerId: ctx.user.id, reason, at: ctx.now })
+    .execute();
   await releaseAcceptedOffer(ctx, job, 'returned');
-  await changeAssignment(ctx, job, { ...NO_HOLDER, status, unfilledReason: 'returned', version: job.version + 1 }, { action: 'returned', details: { reason } });
+  await changeAssignment(
+    ctx,
+    job,
+    { ...NO_HOLDER, status, unfilledReason: 'returned', version: job.version + 1 },
+    { action: 'returned', details: { reason } },
+  );
   await notifyAboutJobs(ctx, await activeAdminIds(ctx), 'returned', [job]);
 };
 
 export const acknowledge = async (ctx, id, { version }) => {
   const job = await findHeld(ctx, id);
   if (version !== job.version) throw dispatchProblem('stale_assignment');
-  if (job.awaitingAcknowledgement) await changeAssignment(ctx, job, { awaitingAcknowledgement: false }, { action: 'acknowledged' });
+  if (job.awaitingAcknowledgement)
+    await changeAssignment(
+      ctx,
+      job,
+      { awaitingAcknowledgement: false },
+      { action: 'acknowledged' },
+    );
 };
 
 // The first check-in and the first check-out win; a repeat changes nothing.
@@ -40,13 +55,28 @@ export const checkIn = async (ctx, id) => {
   const job = await findHeld(ctx, id);
   if (job.checkInAt) return;
   if (!canCheckIn(job, ctx.now)) throw dispatchProblem('too_early_to_check_in');
-  await changeAssignment(ctx, job, { status: statusAfter(job, 'checkIn'), checkInAt: wholeMinute(ctx.now) }, { action: 'checked-in' });
+  await changeAssignment(
+    ctx,
+    job,
+    { status: statusAfter(job, 'checkIn'), checkInAt: wholeMinute(ctx.now) },
+    { action: 'checked-in' },
+  );
 };
 
 export const checkOut = async (ctx, id, { noShow }) => {
   const job = await findHeld(ctx, id);
   if (job.checkOutAt) return;
-  await changeAssignment(ctx, job, { status: statusAfter(job, 'checkOut'), checkOutAt: wholeMinute(ctx.now), noShow, awaitingAcknowledgement: false }, { action: 'checked-out', details: { noShow } });
+  await changeAssignment(
+    ctx,
+    job,
+    {
+      status: statusAfter(job, 'checkOut'),
+      checkOutAt: wholeMinute(ctx.now),
+      noShow,
+      awaitingAcknowledgement: false,
+    },
+    { action: 'checked-out', details: { noShow } },
+  );
 };
 
 const refuseFutureWork = ({ checkInAt }, now) => {
@@ -56,20 +86,36 @@ const refuseFutureWork = ({ checkInAt }, now) => {
 export const requestCorrection = async (ctx, id, times) => {
   const job = await findHeld(ctx, id);
   refuseFutureWork(times, ctx.now);
-  await changeAssignment(ctx, job, { correctionRequest: times }, { action: 'correction-requested', details: times });
+  await changeAssignment(
+    ctx,
+    job,
+    { correctionRequest: times },
+    { action: 'correction-requested', details: times },
+  );
   await notifyAboutJobs(ctx, await activeAdminIds(ctx), 'correction-requested', [job]);
 };
 
 export const declineCorrection = async (ctx, id, { reason = null }) => {
   const job = await findAssignment(ctx, id);
   if (!job.correctionRequest) return;
-  await changeAssignment(ctx, job, { correctionRequest: null }, { action: 'correction-declined', details: { reason } });
+  await changeAssignment(
+    ctx,
+    job,
+    { correctionRequest: null },
+    { action: 'correction-declined', details: { reason } },
+  );
   await notifyAboutJobs(ctx, [job.providerId], 'correction-declined', [job]);
 };
 
 export const setWorkedTimes = async (ctx, id, times) => {
   const job = await findAssignment(ctx, id);
-  const changes = { status: statusAfter(job, 'setTimes'), checkInAt: times.checkInAt, checkOutAt: times.checkOutAt, correctionRequest: null, awaitingAcknowledgement: false };
+  const changes = {
+    status: statusAfter(job, 'setTimes'),
+    checkInAt: times.checkInAt,
+    checkOutAt: times.checkOutAt,
+    correctionRequest: null,
+    awaitingAcknowledgement: false,
+  };
   await changeAssignment(ctx, job, changes, { action: 'times-set', details: times });
   await notifyAboutJobs(ctx, [job.providerId], 'times-set', [job]);
 };

@@ -24,4 +24,8 @@ export const spendAttempt = async ({ db, now }, limit, subject) => {
 
 /** For limits that count failures alone: gives back the attempt that succeeded. */
 export const refundAttempt = ({ db }, limit, subject) =>
-  db.updateTable('attemptCounts').set({ count: sql`"count" - 1` }).where('key', '=', `${limit}:${subject}`).execute();
+  db
+    .updateTable('attemptCounts')
+    .set({ count: sql`"count" - 1` })
+    .where('key', '=', `${limit}:${subject}`)
+    .execute();

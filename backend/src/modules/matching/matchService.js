@@ -13,15 +13,21 @@ import { offersOf } from '../offers/offerStore.js';
 import { candidatesFor, spanOf } from '../providers/roster.js';
 import { loadContinuity, loadNeeds } from './matchQueries.js';
 
-export const offerableDates = async (ctx, job) => (await thisAndLaterDates(ctx, job)).filter((date) => canBeOffered(date, ctx.now));
+export const offerableDates = async (ctx, job) =>
+  (await thisAndLaterDates(ctx, job)).filter((date) => canBeOffered(date, ctx.now));
 
 const rank = async (ctx, jobs, search) => {
   const dates = await loadNeeds(ctx, jobs);
   const everyone = await candidatesFor(ctx, spanOf(jobs));
   const words = search && searchKey(search);
-  const providers = words ? everyone.filter(({ searchText }) => searchText.includes(words)) : everyone;
+  const providers = words
+    ? everyone.filter(({ searchText }) => searchText.includes(words))
+    : everyone;
   const continuity = await loadContinuity(ctx, jobs[0]);
-  const fits = dates.length > 1 ? rankForSeries(providers, dates, continuity) : rankEligible(providers, dates[0], continuity);
+  const fits =
+    dates.length > 1
+      ? rankForSeries(providers, dates, continuity)
+      : rankEligible(providers, dates[0], continuity);
   return { providers, needs: dates[0], continuity, fits };
 };
 
@@ -32,7 +38,10 @@ export const suggestProviders = async (ctx, jobs, count) => {
   const latest = indexBy(await offersOf(ctx, jobs[0]), 'providerId');
   const isNew = ({ id }) => !latest.has(id) || askable.includes(latest.get(id).withdrawnReason);
   const { fits } = await rank(ctx, jobs);
-  return fits.filter((fit) => (fit.datesFree || isSafeToSuggest(fit)) && isNew(fit.provider)).slice(0, count).map(({ provider }) => provider.id);
+  return fits
+    .filter((fit) => (fit.datesFree || isSafeToSuggest(fit)) && isNew(fit.provider))
+    .slice(0, count)
+    .map(({ provider }) => provider.id);
 };
 
 export const listMatches = async (ctx, id, { search, dates, ...page }) => {
@@ -45,14 +54,25 @@ export const listMatches = async (ctx, id, { search, dates, ...page }) => {
   const others = providers.filter((provider) => !ranked.has(provider));
   // Ordering the ineligible is the costly part of a large roster, so it waits until a page shows them.
   const showsOthers = Number(page.cursor ?? 0) + page.limit > fits.length;
-  const listed = sliceOf([...ranked.keys(), ...(showsOthers ? byNearestMiss(others, needs) : others)], page);
+  const listed = sliceOf(
+    [...ranked.keys(), ...(showsOthers ? byNearestMiss(others, needs) : others)],
+    page,
+  );
 
   const offers = indexBy(await offersOf(ctx, jobs[0]), 'providerId');
   const fit = fitFor(needs, continuity);
   const describe = (provider) => ({
     ...describeMatch(ranked.get(provider) ?? fit(provider), needs),
     offer: offers.has(provider.id) ? presentOffer(offers.get(provider.id), ctx.now) : null,
-    ...(jobs.length > 1 && { eligible: ranked.has(provider), datesFree: ranked.get(provider)?.datesFree ?? 0 }),
+    ...(jobs.length > 1 && {
+      eligible: ranked.has(provider),
+      datesFree: ranked.get(provider)?.datesFree ?? 0,
+    }),
   });
-  return { ...listed, items: listed.items.map(describe), eligibleCount: fits.length, dateCount: jobs.length };
+  return {
+    ...listed,
+    items: listed.items.map(describe),
+    eligibleCount: fits.length,
+    dateCount: jobs.length,
+  };
 };

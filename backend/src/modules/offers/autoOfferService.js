@@ -17,27 +17,48 @@ export const advanceOffers = async (ctx, id) => {
   const next = places > 0 && !started ? await suggestProviders(ctx, [job], places) : [];
   if (next.length) await offerTo(ctx, id, next, { automatic: true });
   else if (!pendingCount) {
-    await changeAssignment(ctx, job, { autoOffer: null, unfilledReason: started ? null : 'nobody-left' }, { action: 'auto-offer-ended', automatic: true });
-    await notifyAboutJobs(ctx, await activeAdminIds(ctx), started ? 'unfilled' : 'nobody-left', [job]);
+    await changeAssignment(
+      ctx,
+      job,
+      { autoOffer: null, unfilledReason: started ? null : 'nobody-left' },
+      { action: 'auto-offer-ended', automatic: true },
+    );
+    await notifyAboutJobs(ctx, await activeAdminIds(ctx), started ? 'unfilled' : 'nobody-left', [
+      job,
+    ]);
   }
 };
 
 export const startAutoOffer = async (ctx, id, autoOffer) => {
   const job = await findAssignment(ctx, id);
   checkOfferable(job, 0, ctx.now);
-  await changeAssignment(ctx, job, { autoOffer }, { action: 'auto-offer-started', details: autoOffer });
+  await changeAssignment(
+    ctx,
+    job,
+    { autoOffer },
+    { action: 'auto-offer-started', details: autoOffer },
+  );
   await advanceOffers(ctx, id);
 };
 
 export const stopAutoOffer = async (ctx, id) => {
   const job = await findAssignment(ctx, id);
-  if (job.autoOffer) await changeAssignment(ctx, job, { autoOffer: null }, { action: 'auto-offer-stopped' });
+  if (job.autoOffer)
+    await changeAssignment(ctx, job, { autoOffer: null }, { action: 'auto-offer-stopped' });
 };
 
 export const sweepOffers = async (runtime) => {
   const { db, clock } = runtime;
-  const lapsed = db.selectFrom('offers').select(['assignmentId as id', 'agencyId']).where('status', '=', 'pending').where('expiresAt', '<=', clock.now());
-  const stalled = db.selectFrom('assignments').select(['id', 'agencyId']).where('autoOffer', 'is not', null).where('status', '=', 'open');
+  const lapsed = db
+    .selectFrom('offers')
+    .select(['assignmentId as id', 'agencyId'])
+    .where('status', '=', 'pending')
+    .where('expiresAt', '<=', clock.now());
+  const stalled = db
+    .selectFrom('assignments')
+    .select(['id', 'agencyId'])
+    .where('autoOffer', 'is not', null)
+    .where('status', '=', 'open');
   for (const { id, agencyId } of await lapsed.union(stalled).execute()) {
     await runtime.write({ agency: { id: agencyId } }, (ctx) => advanceOffers(ctx, id));
     // SQLite answers at once, so a long sweep would otherwise hold up every request.

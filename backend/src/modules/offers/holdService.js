@@ -3,18 +3,41 @@ import { NO_HOLDER } from '#domain/assignments/changes.js';
 import { checkAcceptable, isOfferOpen } from '#domain/assignments/offers.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { isHeldBy, statusAfter } from '#domain/assignments/states.js';
-import { describeClash, findClash, isEligible, joinObjections, objectionsTo, withoutPrivateObjections } from '#domain/matching/eligibility.js';
+import {
+  describeClash,
+  findClash,
+  isEligible,
+  joinObjections,
+  objectionsTo,
+  withoutPrivateObjections,
+} from '#domain/matching/eligibility.js';
 import { Problem } from '#domain/problems.js';
 import { lockPerson } from '../../runtime/createRuntime.js';
-import { changeAssignment, findAssignment, thisAndLaterDates } from '../assignments/assignmentStore.js';
+import {
+  changeAssignment,
+  findAssignment,
+  thisAndLaterDates,
+} from '../assignments/assignmentStore.js';
 import { findOwnAssignment, ownOffers } from '../assignments/assignmentViews.js';
 import { loadNeeds } from '../matching/matchQueries.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { findCandidates, notEligible } from './offerService.js';
-import { endOffer, insertOffers, markAccepted, releaseAcceptedOffer, withdrawPendingOffers } from './offerStore.js';
+import {
+  endOffer,
+  insertOffers,
+  markAccepted,
+  releaseAcceptedOffer,
+  withdrawPendingOffers,
+} from './offerStore.js';
 
 const heldBy = (ctx, job, providerId, action) => ({
-  ...NO_HOLDER, status: statusAfter(job, action), providerId, acceptedAt: ctx.now, unfilledReason: null, autoOffer: null, version: job.version + 1,
+  ...NO_HOLDER,
+  status: statusAfter(job, action),
+  providerId,
+  acceptedAt: ctx.now,
+  unfilledReason: null,
+  autoOffer: null,
+  version: job.version + 1,
 });
 
 /** Makes every check before its first write, so a refusal leaves the transaction untouched. */
@@ -28,9 +51,15 @@ export const acceptOffer = async (ctx, id, { version }) => {
   const [provider] = await findCandidates(ctx, [ctx.user.id], [job], { ownView: true });
   const [needs] = await loadNeeds(ctx, [job]);
   const clash = findClash(provider, needs);
-  if (clash) throw dispatchProblem('overlapping_assignment', { detail: describeClash(clash, ctx.agency.timeZone) });
+  if (clash)
+    throw dispatchProblem('overlapping_assignment', {
+      detail: describeClash(clash, ctx.agency.timeZone),
+    });
   if (!isEligible(provider, needs)) {
-    throw dispatchProblem('not_eligible', { message: 'You cannot take this job.', detail: joinObjections(withoutPrivateObjections(objectionsTo(provider, needs))) || undefined });
+    throw dispatchProblem('not_eligible', {
+      message: 'You cannot take this job.',
+      detail: joinObjections(withoutPrivateObjections(objectionsTo(provider, needs))) || undefined,
+    });
   }
 
   await markAccepted(ctx, offer);
@@ -60,7 +89,13 @@ export const declineOffer = async (ctx, id, { reason = null, dates }) => {
   const jobs = dates === 'later' ? await thisAndLaterDates(ctx, first) : [first];
   const offers = await ownOffers(ctx, jobs);
   for (const job of jobs.filter((date) => offers.get(date.id)?.status === 'pending')) {
-    await endOffer(ctx, job, offers.get(job.id), { status: 'declined', declineReason: reason }, { reason, quietly: job !== first });
+    await endOffer(
+      ctx,
+      job,
+      offers.get(job.id),
+      { status: 'declined', declineReason: reason },
+      { reason, quietly: job !== first },
+    );
   }
 };
 
@@ -79,8 +114,18 @@ export const reassign = async (ctx, id, { providerId }) => {
 
   await releaseAcceptedOffer(ctx, job, 'reassigned');
   await withdrawPendingOffers(ctx, job, 'taken');
-  await insertOffers(ctx, job, [providerId], { status: 'accepted', direct: true, expiresAt: ctx.now, closedAt: ctx.now });
-  await changeAssignment(ctx, job, { ...changes, awaitingAcknowledgement: clashes }, { action: 'assigned', details: { names: [provider.name] } });
+  await insertOffers(ctx, job, [providerId], {
+    status: 'accepted',
+    direct: true,
+    expiresAt: ctx.now,
+    closedAt: ctx.now,
+  });
+  await changeAssignment(
+    ctx,
+    job,
+    { ...changes, awaitingAcknowledgement: clashes },
+    { action: 'assigned', details: { names: [provider.name] } },
+  );
   await notifyAboutJobs(ctx, [providerId], clashes ? 'assigned-with-clash' : 'assigned', [job]);
   if (job.providerId) await notifyAboutJobs(ctx, [job.providerId], 'reassigned', [job]);
 };

@@ -18,7 +18,13 @@ const conflictsOf = async (ctx, jobs) => {
   return new Map(
     (await loadNeeds(ctx, jobs)).map((needs) => {
       const clash = findClash(provider, needs);
-      return [needs.id, { clash: clash ? describeClash(clash, ctx.agency.timeZone) : null, warnings: warningsOf(fitFor(needs)(provider)) }];
+      return [
+        needs.id,
+        {
+          clash: clash ? describeClash(clash, ctx.agency.timeZone) : null,
+          warnings: warningsOf(fitFor(needs)(provider)),
+        },
+      ];
     }),
   );
 };
@@ -26,35 +32,72 @@ const conflictsOf = async (ctx, jobs) => {
 /** With `current`: those pending, and those lately lost, which stay on screen to say why. */
 export const listOwnOffers = async (ctx, { current, ...page }) => {
   const { db, user, now } = ctx;
-  const offers = db.selectFrom('offers').selectAll().where('providerId', '=', user.id).$if(Boolean(current), (query) =>
-    query.where((where) => where.or([
-      where('status', '=', 'pending'),
-      where.and([where('status', 'in', ['withdrawn', 'expired']), where('closedAt', '>', addHours(now, -RECENTLY_CLOSED_HOURS))]),
-    ])));
+  const offers = db
+    .selectFrom('offers')
+    .selectAll()
+    .where('providerId', '=', user.id)
+    .$if(Boolean(current), (query) =>
+      query.where((where) =>
+        where.or([
+          where('status', '=', 'pending'),
+          where.and([
+            where('status', 'in', ['withdrawn', 'expired']),
+            where('closedAt', '>', addHours(now, -RECENTLY_CLOSED_HOURS)),
+          ]),
+        ]),
+      ),
+    );
   const { items, nextCursor } = await pageOf(offers, page, ['id'], 'desc');
-  const jobs = await whereIn(assignmentRows(ctx), 'id', unique(items.map(({ assignmentId }) => assignmentId)));
+  const jobs = await whereIn(
+    assignmentRows(ctx),
+    'id',
+    unique(items.map(({ assignmentId }) => assignmentId)),
+  );
   const views = indexBy(await presentAssignments(ctx, jobs), 'id');
-  const openIds = new Set(items.filter((offer) => isOfferOpen(offer, now)).map(({ assignmentId }) => assignmentId));
-  const conflicts = await conflictsOf(ctx, jobs.filter(({ id }) => openIds.has(id)));
+  const openIds = new Set(
+    items.filter((offer) => isOfferOpen(offer, now)).map(({ assignmentId }) => assignmentId),
+  );
+  const conflicts = await conflictsOf(
+    ctx,
+    jobs.filter(({ id }) => openIds.has(id)),
+  );
   return {
     nextCursor,
     items: items.map((offer) => ({
       ...presentOffer(offer, now),
       assignment: views.get(offer.assignmentId),
-      ...(isOfferOpen(offer, now) ? conflicts.get(offer.assignmentId) : { clash: null, warnings: [] }),
+      ...(isOfferOpen(offer, now)
+        ? conflicts.get(offer.assignmentId)
+        : { clash: null, warnings: [] }),
     })),
   };
 };
 
 export const listOffersOfJob = async (ctx, id, page) => {
   await findAssignment(ctx, id);
-  const offers = ctx.db.selectFrom('offers').innerJoin('users', 'users.id', 'providerId').selectAll('offers').select('users.name').where('assignmentId', '=', id).where('direct', '=', false);
+  const offers = ctx.db
+    .selectFrom('offers')
+    .innerJoin('users', 'users.id', 'providerId')
+    .selectAll('offers')
+    .select('users.name')
+    .where('assignmentId', '=', id)
+    .where('direct', '=', false);
   const { items, nextCursor } = await pageOf(offers, page, ['offers.id'], 'desc');
-  return { nextCursor, items: items.map((offer) => ({ ...presentOffer(offer, ctx.now), providerName: offer.name })) };
+  return {
+    nextCursor,
+    items: items.map((offer) => ({ ...presentOffer(offer, ctx.now), providerName: offer.name })),
+  };
 };
 
 export const markOffersSeen = async (ctx, { offerIds }) => {
-  const seen = await ctx.db.updateTable('offers').set({ seenAt: ctx.now }).where('providerId', '=', ctx.user.id).where('id', 'in', offerIds).where('seenAt', 'is', null).returning('assignmentId').execute();
+  const seen = await ctx.db
+    .updateTable('offers')
+    .set({ seenAt: ctx.now })
+    .where('providerId', '=', ctx.user.id)
+    .where('id', 'in', offerIds)
+    .where('seenAt', 'is', null)
+    .returning('assignmentId')
+    .execute();
   const assignmentIds = seen.map(({ assignmentId }) => assignmentId);
   for (const id of assignmentIds) ctx.announce('assignment', id, [ctx.user.id]);
   await ctx.emit('offers.seen', { assignmentIds });

@@ -5,19 +5,41 @@ import { activeAdminIds } from '../accounts/membershipService.js';
 import { changeAssignment } from '../assignments/assignmentStore.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 
-export const offersOf = ({ db }, job) => db.selectFrom('offers').selectAll().where('assignmentId', '=', job.id).orderBy('id').execute();
+export const offersOf = ({ db }, job) =>
+  db.selectFrom('offers').selectAll().where('assignmentId', '=', job.id).orderBy('id').execute();
 
-export const pendingOffersOf = async (ctx, job) => (await offersOf(ctx, job)).filter(({ status }) => status === 'pending');
+export const pendingOffersOf = async (ctx, job) =>
+  (await offersOf(ctx, job)).filter(({ status }) => status === 'pending');
 
 export const insertOffers = (ctx, job, providerIds, fields) =>
-  ctx.db.insertInto('offers').values(providerIds.map((providerId) => ({ id: newId(), agencyId: job.agencyId, assignmentId: job.id, providerId, sentAt: ctx.now, ...fields }))).execute();
+  ctx.db
+    .insertInto('offers')
+    .values(
+      providerIds.map((providerId) => ({
+        id: newId(),
+        agencyId: job.agencyId,
+        assignmentId: job.id,
+        providerId,
+        sentAt: ctx.now,
+        ...fields,
+      })),
+    )
+    .execute();
 
-const closeOffers = (ctx, fields) => ctx.db.updateTable('offers').set({ ...fields, closedAt: ctx.now }).returningAll();
+const closeOffers = (ctx, fields) =>
+  ctx.db
+    .updateTable('offers')
+    .set({ ...fields, closedAt: ctx.now })
+    .returningAll();
 
-export const markAccepted = (ctx, offer) => closeOffers(ctx, { status: 'accepted' }).where('id', '=', offer.id).execute();
+export const markAccepted = (ctx, offer) =>
+  closeOffers(ctx, { status: 'accepted' }).where('id', '=', offer.id).execute();
 
 const withdraw = (status) => (ctx, job, withdrawnReason) =>
-  closeOffers(ctx, { status: 'withdrawn', withdrawnReason }).where('assignmentId', '=', job.id).where('status', '=', status).execute();
+  closeOffers(ctx, { status: 'withdrawn', withdrawnReason })
+    .where('assignmentId', '=', job.id)
+    .where('status', '=', status)
+    .execute();
 
 /** Both leave the job's own status to the caller, and return the offers that they closed. */
 export const withdrawPendingOffers = withdraw('pending');
@@ -28,10 +50,21 @@ export const endOffer = async (ctx, job, offer, fields, { automatic, reason, qui
   await closeOffers(ctx, fields).where('id', '=', offer.id).execute();
   const wasLast = !(await pendingOffersOf(ctx, job)).length;
   const unanswered = fields.status !== 'withdrawn';
-  const changes = wasLast ? { status: statusAfter(job, 'reopen'), unfilledReason: unanswered ? 'declined' : null } : {};
-  const { name } = await ctx.db.selectFrom('users').select('name').where('id', '=', offer.providerId).executeTakeFirstOrThrow();
-  const after = await changeAssignment(ctx, job, changes, { action: `offer-${fields.status}`, details: { names: [name], reason }, automatic });
-  if (wasLast && (unanswered || automatic) && !job.autoOffer && !quietly) await notifyAboutJobs(ctx, await activeAdminIds(ctx), 'unfilled', [job]);
+  const changes = wasLast
+    ? { status: statusAfter(job, 'reopen'), unfilledReason: unanswered ? 'declined' : null }
+    : {};
+  const { name } = await ctx.db
+    .selectFrom('users')
+    .select('name')
+    .where('id', '=', offer.providerId)
+    .executeTakeFirstOrThrow();
+  const after = await changeAssignment(ctx, job, changes, {
+    action: `offer-${fields.status}`,
+    details: { names: [name], reason },
+    automatic,
+  });
+  if (wasLast && (unanswered || automatic) && !job.autoOffer && !quietly)
+    await notifyAboutJobs(ctx, await activeAdminIds(ctx), 'unfilled', [job]);
   return after;
 };
 
@@ -39,7 +72,8 @@ export const endOffer = async (ctx, job, offer, fields, { automatic, reason, qui
 export const expireLapsedOffers = async (ctx, job) => {
   let current = job;
   for (const offer of await pendingOffersOf(ctx, job)) {
-    if (offer.expiresAt <= ctx.now) current = await endOffer(ctx, current, offer, { status: 'expired' }, { automatic: true });
+    if (offer.expiresAt <= ctx.now)
+      current = await endOffer(ctx, current, offer, { status: 'expired' }, { automatic: true });
   }
   return current;
 };

@@ -21,7 +21,17 @@ export const providerRows = ({ db, agency }) =>
 const heldJobs = (db, { start, end }) =>
   db
     .selectFrom('assignments')
-    .select(['assignments.id', 'providerId', 'reference', 'start', 'end', 'status', 'mode', 'lat', 'lng'])
+    .select([
+      'assignments.id',
+      'providerId',
+      'reference',
+      'start',
+      'end',
+      'status',
+      'mode',
+      'lat',
+      'lng',
+    ])
     .where('status', 'in', HELD_STATUSES)
     .where('start', '>', addHours(start, -24 * MAX_JOB_DAYS))
     .where('end', '>', start)
@@ -31,19 +41,47 @@ const heldJobs = (db, { start, end }) =>
 const toBooking = (job) => {
   const { start, end } = rangeOf(job);
   const site = isOnSite(job) ? { lat: job.lat, lng: job.lng } : null;
-  return { id: job.id, reference: job.reference, start, end, site, completed: job.status === 'completed' };
+  return {
+    id: job.id,
+    reference: job.reference,
+    start,
+    end,
+    site,
+    completed: job.status === 'completed',
+  };
 };
 
 /** Adds `credentials`, and the `blocks` and `bookings` that bear on `span`, to rows of `providerRows`. */
 export const withMatchFacts = async ({ db }, rows, span) => {
   const ids = rows.map(({ id }) => id);
-  const byProvider = async (query) => groupBy(await whereIn(query, 'providerId', ids), 'providerId');
+  const byProvider = async (query) =>
+    groupBy(await whereIn(query, 'providerId', ids), 'providerId');
   const credentials = await byProvider(
-    db.selectFrom('credentials').select(['id', 'providerId', 'typeKey', 'status', 'verifiedAt', 'issuedOn', 'expiresOn', 'language', 'state']).where('deletedAt', 'is', null),
+    db
+      .selectFrom('credentials')
+      .select([
+        'id',
+        'providerId',
+        'typeKey',
+        'status',
+        'verifiedAt',
+        'issuedOn',
+        'expiresOn',
+        'language',
+        'state',
+      ])
+      .where('deletedAt', 'is', null),
   );
   const blocks = await byProvider(
-    db.selectFrom('availabilityBlocks').select(['providerId', 'weekday', 'date', 'startTime', 'endTime', 'kind'])
-      .where((where) => where.or([where('date', 'is', null), where('date', '>=', addDays(span.start.slice(0, 10), -2))])),
+    db
+      .selectFrom('availabilityBlocks')
+      .select(['providerId', 'weekday', 'date', 'startTime', 'endTime', 'kind'])
+      .where((where) =>
+        where.or([
+          where('date', 'is', null),
+          where('date', '>=', addDays(span.start.slice(0, 10), -2)),
+        ]),
+      ),
   );
   const jobs = await byProvider(heldJobs(db, span));
   return rows.map((row) => ({
@@ -57,11 +95,25 @@ export const withMatchFacts = async ({ db }, rows, span) => {
 
 /** Adds the times that the `chosen` providers work for other agencies, and nothing more of those jobs. */
 export const withWorkElsewhere = async ({ db, agency }, providers, span, chosen) => {
-  const elsewhere = heldJobs(db, span).innerJoin('users', 'users.id', 'assignments.providerId').select('authId').where('users.agencyId', '!=', agency.id);
-  const jobs = groupBy(await whereIn(elsewhere, 'authId', providers.filter(chosen).map(({ authId }) => authId)), 'authId');
+  const elsewhere = heldJobs(db, span)
+    .innerJoin('users', 'users.id', 'assignments.providerId')
+    .select('authId')
+    .where('users.agencyId', '!=', agency.id);
+  const jobs = groupBy(
+    await whereIn(
+      elsewhere,
+      'authId',
+      providers.filter(chosen).map(({ authId }) => authId),
+    ),
+    'authId',
+  );
   if (!jobs.size) return providers;
   return providers.map((provider) => {
-    const busy = jobs.get(provider.authId)?.map((job) => ({ ...rangeOf(job), site: null, completed: job.status === 'completed' }));
-    return busy ? { ...provider, bookings: [...provider.bookings, ...busy].sort((a, b) => a.start - b.start) } : provider;
+    const busy = jobs
+      .get(provider.authId)
+      ?.map((job) => ({ ...rangeOf(job), site: null, completed: job.status === 'completed' }));
+    return busy
+      ? { ...provider, bookings: [...provider.bookings, ...busy].sort((a, b) => a.start - b.start) }
+      : provider;
   });
 };

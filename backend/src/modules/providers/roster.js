@@ -14,17 +14,29 @@ const RELOAD_MS = 24 * 3_600_000;
 const byName = new Intl.Collator('en').compare;
 const inRosterOrder = (a, b) => byName(a.name, b.name) || (a.id < b.id ? -1 : 1);
 
-const widened = ({ start, end }) => ({ start: addHours(start, -MARGIN_HOURS), end: addHours(end, MARGIN_HOURS) });
+const widened = ({ start, end }) => ({
+  start: addHours(start, -MARGIN_HOURS),
+  end: addHours(end, MARGIN_HOURS),
+});
 
 /** The instants that bound these jobs. */
 export const spanOf = (jobs) =>
-  jobs.reduce((span, { start, end }) => ({ start: start < span.start ? start : span.start, end: end > span.end ? end : span.end }));
+  jobs.reduce((span, { start, end }) => ({
+    start: start < span.start ? start : span.start,
+    end: end > span.end ? end : span.end,
+  }));
 
 /** Call after changing anything of a provider that Match shows: bookings and availability too. */
 export const markRosterStale = async (ctx, providerIds) => {
   const rosterRevision = ctx.agency.rosterRevision + 1;
-  await ctx.db.updateTable('agencies').set({ rosterRevision }).where('id', '=', ctx.agency.id).execute();
-  await inChunks(providerIds, (ids) => ctx.db.updateTable('users').set({ rosterRevision }).where('id', 'in', ids).execute());
+  await ctx.db
+    .updateTable('agencies')
+    .set({ rosterRevision })
+    .where('id', '=', ctx.agency.id)
+    .execute();
+  await inChunks(providerIds, (ids) =>
+    ctx.db.updateTable('users').set({ rosterRevision }).where('id', 'in', ids).execute(),
+  );
   Object.assign(ctx, { agency: { ...ctx.agency, rosterRevision }, rosterUncommitted: true });
 };
 
@@ -37,7 +49,15 @@ export const providerChanged = async (ctx, providerIds) => {
 
 const cacheOf = ({ caches }) => {
   if (!caches.has('roster')) {
-    caches.set('roster', new LRUCache({ maxSize: MAX_CACHED_PROVIDERS, ttl: RELOAD_MS, noUpdateTTL: true, sizeCalculation: ({ providers }) => providers.length + 1 }));
+    caches.set(
+      'roster',
+      new LRUCache({
+        maxSize: MAX_CACHED_PROVIDERS,
+        ttl: RELOAD_MS,
+        noUpdateTTL: true,
+        sizeCalculation: ({ providers }) => providers.length + 1,
+      }),
+    );
   }
   return caches.get('roster');
 };
@@ -45,13 +65,20 @@ const cacheOf = ({ caches }) => {
 const currentRoster = async (ctx) => {
   const { id, rosterRevision: revision } = ctx.agency;
   const cache = cacheOf(ctx);
-  const known = cache.get(id) ?? { revision: -1, providers: [], since: addHours(ctx.now, -KEPT_PAST_HOURS) };
+  const known = cache.get(id) ?? {
+    revision: -1,
+    providers: [],
+    since: addHours(ctx.now, -KEPT_PAST_HOURS),
+  };
   if (known.revision >= revision) return known;
 
   const rows = await providerRows(ctx).where('rosterRevision', '>', known.revision).execute();
   const changed = await withMatchFacts(ctx, rows, { start: known.since });
   const changedIds = new Set(rows.map((row) => row.id));
-  const providers = [...known.providers.filter((provider) => !changedIds.has(provider.id)), ...changed].sort(inRosterOrder);
+  const providers = [
+    ...known.providers.filter((provider) => !changedIds.has(provider.id)),
+    ...changed,
+  ].sort(inRosterOrder);
   const roster = { revision, providers, since: known.since };
   if (!ctx.rosterUncommitted && revision > (cache.peek(id)?.revision ?? -1)) cache.set(id, roster);
   return roster;
@@ -73,6 +100,10 @@ export const candidatesFor = async (ctx, span) => {
 /** The named providers, fresh from the database. With `ownView`, all their other agencies' work counts. */
 export const candidatesById = async (ctx, ids, span, { ownView = false } = {}) => {
   const window = widened(span);
-  const providers = await withMatchFacts(ctx, await whereIn(providerRows(ctx), 'users.id', ids), window);
+  const providers = await withMatchFacts(
+    ctx,
+    await whereIn(providerRows(ctx), 'users.id', ids),
+    window,
+  );
   return withWorkElsewhere(ctx, providers, window, ownView ? () => true : sharesBusyTimes);
 };

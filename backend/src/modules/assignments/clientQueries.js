@@ -5,7 +5,14 @@ import { insertAll, newId, whereIn } from '../../db/rows.js';
 /** Returns a function from each of `names` to its client, creating those that are new. */
 export const clientsNamed = async (ctx, names) => {
   const { db, agency } = ctx;
-  const clients = indexBy(await whereIn(db.selectFrom('clients').selectAll().where('agencyId', '=', agency.id), 'nameKey', unique(names.map(nameKey))), 'nameKey');
+  const clients = indexBy(
+    await whereIn(
+      db.selectFrom('clients').selectAll().where('agencyId', '=', agency.id),
+      'nameKey',
+      unique(names.map(nameKey)),
+    ),
+    'nameKey',
+  );
   const created = [];
   for (const name of names) {
     if (clients.has(nameKey(name))) continue;

@@ -1,0 +1,1 @@
+export default { roots: ['backend', 'domain'], transform: {}, testTimeout: 60_000 };
