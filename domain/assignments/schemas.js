@@ -17,7 +17,7 @@ import {
 } from '../fields.js';
 import { unique } from '../records.js';
 import { minutesBetween, wholeMinute } from '../time/instants.js';
-import { reasonSchema } from './attendance.js';
+import { reasonSchema } from './holding.js';
 import { MODE_LABELS, SERVICE_TYPES } from './kinds.js';
 import { MAX_PENDING_OFFERS } from './offers.js';
 import { MAX_SERIES_DATES } from './series.js';

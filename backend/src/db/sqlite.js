@@ -28,7 +28,7 @@ const prepareTyped = (database, sql) => {
 };
 
 // A deferred transaction cannot wait for another process, such as `nightly`, once it has read.
-class ImmediateDriver extends SqliteDriver {
+class ImmediateSqlite extends SqliteDriver {
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
   }
@@ -52,6 +52,6 @@ export const sqliteDialect = (dataDir) => {
     database: { prepare: (sql) => statements.memo(sql), close: () => file.close() },
   };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateDriver(config),
+    createDriver: () => new ImmediateSqlite(config),
   });
 };

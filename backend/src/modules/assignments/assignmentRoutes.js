@@ -1,4 +1,4 @@
-import { reasonSchema } from '#domain/assignments/attendance.js';
+import { reasonSchema } from '#domain/assignments/holding.js';
 import {
   assignmentEditSchema,
   assignmentFields,

@@ -1,5 +1,5 @@
 // What happens once a provider holds a job: returning it, working it, and correcting its times.
-import { canCheckIn, returnSchemaFor } from '#domain/assignments/attendance.js';
+import { canCheckIn, returnSchemaFor } from '#domain/assignments/holding.js';
 import { NO_HOLDER } from '#domain/assignments/changes.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { isHeldBy, statusAfter } from '#domain/assignments/states.js';
