@@ -12,12 +12,12 @@ export const changesTerms = touches(TERMS);
 export const changesTime = touches(['start', 'end']);
 export const needsAcknowledging = touches([...TERMS, ...WORK]);
 
-/** Clears all that belongs to one provider's hold on a job. */
-export const NO_HOLDER = {
-  providerId: null,
-  acceptedAt: null,
+/** Clears all that waits on a provider's hold on a job. */
+export const NO_HOLD_FLAGS = {
   awaitingAcknowledgement: false,
   atRiskReason: null,
   atRiskProviderReason: null,
   correctionRequest: null,
 };
+
+export const NO_HOLDER = { ...NO_HOLD_FLAGS, providerId: null, acceptedAt: null };

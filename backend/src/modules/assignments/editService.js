@@ -1,5 +1,10 @@
 // Changing and cancelling assignments: one, a team, or the later dates of a series.
-import { changesTerms, changesTime, needsAcknowledging } from '#domain/assignments/changes.js';
+import {
+  changesTerms,
+  changesTime,
+  needsAcknowledging,
+  NO_HOLD_FLAGS,
+} from '#domain/assignments/changes.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { assignmentFields, SEAT_FIELDS, withJobTimeChecks } from '#domain/assignments/schemas.js';
 import { timesOnDate } from '#domain/assignments/series.js';
@@ -164,10 +169,7 @@ export const cancelAssignment = async (ctx, id, { reason = null, billable = fals
       cancelReason: reason,
       cancellationBillable: billable,
       autoOffer: null,
-      awaitingAcknowledgement: false,
-      atRiskReason: null,
-      atRiskProviderReason: null,
-      correctionRequest: null,
+      ...NO_HOLD_FLAGS,
     };
     await changeAssignment(ctx, job, changes, {
       action: 'cancelled',

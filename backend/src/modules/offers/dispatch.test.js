@@ -103,3 +103,13 @@ test('deactivating a provider locks them out and flags their job', async () => {
     { kind: 'at-risk', assignmentId: id },
   ]);
 });
+
+test('cancelling keeps the holder on record and clears the at-risk flag', async () => {
+  const { id } = await bookedJob(admin, first);
+  await admin.post(`/providers/${first.id}/deactivate`);
+  expect(await admin.post(`/assignments/${id}/cancel`)).toMatchObject({
+    status: 'cancelled',
+    providerId: first.id,
+    atRiskReason: null,
+  });
+});
