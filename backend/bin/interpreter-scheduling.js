@@ -1,7 +1,7 @@
 #!/usr/bin/env node
+import { readdir } from 'node:fs/promises';
 import { program } from 'commander';
 import dotenv from 'dotenv';
-import { serve } from '../src/commands/serve.js';
 import { readSettings, StartupError } from '../src/config/settings.js';
 import { version } from '../src/config/version.js';
 
@@ -12,10 +12,12 @@ program
   .description('Scheduling and dispatch for interpreting agencies')
   .version(version);
 
-program
-  .command('serve')
-  .description('serve the API')
-  .action(() => serve(readSettings(process.env)));
+// Each file of commands/ exports `addCommand(program, settings)`. `settings()` reads them when it runs.
+const COMMANDS = new URL('../src/commands/', import.meta.url);
+for (const file of (await readdir(COMMANDS)).filter((name) => !name.endsWith('.test.js')).sort()) {
+  const { addCommand } = await import(new URL(file, COMMANDS).href);
+  addCommand(program, (overrides) => readSettings({ ...process.env, ...overrides }));
+}
 
 try {
   await program.parseAsync();

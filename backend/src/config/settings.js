@@ -22,6 +22,12 @@ const environmentSchema = z
       .string()
       .regex(/^\d{6}$/, 'must be 6 digits')
       .optional(),
+    PUBLIC_URL: address(/^https?$/, 'https://dispatch.example.org'),
+    MAP_TILE_URL: address(/^https?$/, 'https://tiles.example.org/{z}/{x}/{y}.png'),
+    MAP_TILE_CREDIT: z.string().optional(),
+    NOMINATIM_URL: address(/^https?$/, 'https://nominatim.example.org'),
+    ROUTING_TILES: z.string().optional(),
+    SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.org/1'),
     TRUST_PROXY: wholeNumber('the number of proxies', 0, 10).default(0),
     LOG_LEVEL: oneOf('the level', ['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
     NODE_ENV: z.string().optional(),
