@@ -6,11 +6,26 @@ const createClientTables = async (db) => {
     agencyId: '>agencies',
     name: 'text',
     nameKey: 'text',
+    searchText: "text=''",
     billRate: 'text?',
     payRate: 'text?',
     requiredCredentials: "json='[]'",
   });
   await createIndex(db, 'clients', 'name', ['agencyId', 'nameKey'], { unique: true });
+
+  await createTable(db, 'clientSites', {
+    id: 'text',
+    clientId: '>clients',
+    name: 'text',
+    address: 'text',
+    lat: 'float',
+    lng: 'float',
+    locationPrecision: 'text',
+    resolvedPlace: 'text?',
+    state: 'text?',
+    arrivalNotes: 'text?',
+  });
+  await createIndex(db, 'clientSites', 'client', ['clientId']);
 
   // The preferred and do-not-send lists. An entry belongs to a client or to a consumer.
   await createTable(db, 'listEntries', {

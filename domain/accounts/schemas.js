@@ -2,11 +2,11 @@ import currencies from 'currency-codes';
 import emailValidator from 'email-validator';
 import { z } from 'zod';
 import { SERVICE_TYPES } from '../assignments/kinds.js';
-import { CREDENTIAL_STATUSES } from '../credentials/schemas.js';
-import { flag, listOf, money, oneOf, optional, text, wholeNumber } from '../fields.js';
+import { CREDENTIAL_STATUSES, requirementsSchema } from '../credentials/schemas.js';
+import { flag, listOf, money, oneOf, optional, recordId, text, wholeNumber } from '../fields.js';
 import { unique } from '../records.js';
 import { canonicalTimeZone, isTimeZone } from '../time/calendar.js';
-import { CODE_LENGTH, ROLES } from './policy.js';
+import { CODE_LENGTH, MAX_INVITES_AT_ONCE, ROLES } from './policy.js';
 
 export const email = text('E-mail address', 254)
   .toLowerCase()
@@ -38,7 +38,21 @@ export const agencySchema = z.object({
   adminName: text('Your name', 120).optional(),
 });
 
+export const agencySettingsSchema = agencySchema.omit({ adminName: true }).extend({
+  workingLanguage: text('Working language', 60),
+  customLanguages: listOf('Extra languages', text('Language', 60), { max: 100 }),
+  requiredCredentials: requirementsSchema,
+  preferStaff: flag('Staff first'),
+  teamAfterMinutes: optional(wholeNumber('Team length', 15, 24 * 60)),
+});
+
+export const switchSchema = z.object({ agencyId: recordId('Agency') });
+
 export const inviteSchema = z.object({ role: oneOf('Role', ROLES).default('provider') });
+
+export const inviteBatchSchema = inviteSchema.extend({
+  count: wholeNumber('Number of invites', 1, MAX_INVITES_AT_ONCE),
+});
 
 export const redeemSchema = z.object({ code: z.string('Invite not valid') });
 

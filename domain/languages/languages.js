@@ -38,6 +38,18 @@ export const findLanguage = (typed, agency) => {
   );
 };
 
+/** An agency's own languages must be ones that a language pair can name, and nothing else can. */
+export const checkAddedLanguages = (names) => {
+  const refuse = (message) => fieldProblem({ customLanguages: message });
+  names.forEach((name, index) => {
+    const known = findLanguage(name, { customLanguages: names.slice(0, index) });
+    if (known) throw refuse(`"${name}" is already known, as ${known.name}`);
+    const words = wordsOf(name);
+    if (!words.length || words.length > LONGEST_NAME_IN_WORDS || LINKING_WORDS.has(words[0]))
+      throw refuse(`"${name}" cannot be the name of a language`);
+  });
+};
+
 export const languageName = (code, agency) => findLanguage(code, agency)?.name ?? code;
 
 const unknownLanguage = (field, typed) =>

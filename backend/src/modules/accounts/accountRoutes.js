@@ -1,18 +1,16 @@
 import {
   adminProfileSchema,
   agencySchema,
-  inviteSchema,
+  agencySettingsSchema,
   providerProfileSchema,
-  redeemSchema,
+  switchSchema,
 } from '#domain/accounts/schemas.js';
-import { pageQuery } from '#domain/fields.js';
 import { ADMINS, MEMBERS, SIGNED_IN } from '../../middleware/authenticate.js';
-import { NOTHING } from '../../middleware/mountRoute.js';
-import { spendAttempt } from '../auth/attemptCounts.js';
 import { locateHome } from '../providers/providerService.js';
-import { createInvite, listOpenInvites, redeemInvite, revokeInvite } from './inviteService.js';
-import { createAgency } from './membershipService.js';
-import { describeMe, saveOwnProfile } from './meService.js';
+import { editAgency } from './agencyService.js';
+import { createAgency, presentAgency } from './membershipService.js';
+import { describeMe, listOwnAgencies, saveOwnProfile, switchAgency } from './meService.js';
+import { teamRoutes } from './teamRoutes.js';
 
 export const routes = [
   {
@@ -41,38 +39,34 @@ export const routes = [
     handle: (ctx, { body }) => createAgency(ctx, body),
   },
   {
-    method: 'post',
-    path: '/invites',
-    summary: 'Create an invite code',
+    method: 'get',
+    path: '/agency',
+    summary: "The caller's agency and its settings",
+    access: MEMBERS,
+    handle: ({ agency }) => presentAgency(agency),
+  },
+  {
+    method: 'patch',
+    path: '/agency',
+    summary: "Change the agency's settings. Booked jobs are checked again",
     access: ADMINS,
-    status: 201,
-    body: inviteSchema,
-    handle: (ctx, { body }) => createInvite(ctx, body),
+    body: agencySettingsSchema.partial(),
+    handle: (ctx, { body }) => editAgency(ctx, body),
   },
   {
     method: 'get',
-    path: '/invites',
-    summary: 'The invites that can still be used',
-    access: ADMINS,
-    query: pageQuery,
-    handle: (ctx, { query }) => listOpenInvites(ctx, query),
-  },
-  {
-    method: 'post',
-    path: '/invites/redeem',
-    summary: 'Join an agency with an invite code',
+    path: '/me/agencies',
+    summary: 'The agencies that the caller is active in, with the offers waiting at each',
     access: SIGNED_IN,
-    body: redeemSchema,
-    // Counted before the transaction, which a wrong code rolls back.
-    prepare: (ctx) => spendAttempt(ctx, 'inviteFailuresPerPerson', ctx.session.authId),
-    handle: (ctx, { body }) => redeemInvite(ctx, body.code),
+    handle: listOwnAgencies,
   },
   {
     method: 'post',
-    path: '/invites/:code/revoke',
-    summary: 'Revoke an invite',
-    access: ADMINS,
-    body: NOTHING,
-    handle: (ctx, { params }) => revokeInvite(ctx, params.code),
+    path: '/me/switch',
+    summary: "Make this token act in another of the caller's agencies; the reply is as GET /me",
+    access: SIGNED_IN,
+    body: switchSchema,
+    handle: (ctx, { body }) => switchAgency(ctx, body),
   },
+  ...teamRoutes,
 ];

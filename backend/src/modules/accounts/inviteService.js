@@ -42,6 +42,25 @@ export const createInvite = async (ctx, fields) => {
   return invite;
 };
 
+export const createInvites = async (ctx, { count, ...fields }) => {
+  const items = [];
+  while (items.length < count) items.push(await createInvite(ctx, fields));
+  return { items, nextCursor: null };
+};
+
+export const revokeAdminInvites = async (ctx) => {
+  const revoked = await ctx.db
+    .updateTable('invites')
+    .set({ revokedAt: ctx.now })
+    .where('agencyId', '=', ctx.agency.id)
+    .where('role', '=', 'admin')
+    .where('usedBy', 'is', null)
+    .where('revokedAt', 'is', null)
+    .returning('code')
+    .execute();
+  for (const { code } of revoked) ctx.announce('invite', code);
+};
+
 export const listOpenInvites = ({ db, agency, now }, page) =>
   pageOf(
     db

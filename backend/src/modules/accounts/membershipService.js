@@ -2,7 +2,7 @@
 import { accountProblem } from '#domain/accounts/problems.js';
 import { found } from '#domain/problems.js';
 import { pick } from '#domain/records.js';
-import { newId } from '../../db/rows.js';
+import { newId, pageOf } from '../../db/rows.js';
 import { userRoom } from '../../runtime/createRuntime.js';
 import { actAs } from '../auth/authService.js';
 import { providerChanged } from '../providers/roster.js';
@@ -15,6 +15,7 @@ const AGENCY_FIELDS = [
   'createdAt',
   'workingLanguage',
   'customLanguages',
+  'requiredCredentials',
   'preferStaff',
   'teamAfterMinutes',
 ];
@@ -76,16 +77,13 @@ export const createAgency = async (ctx, { adminName, ...fields }) => {
   return presentAgency(agency);
 };
 
-const activeAdmins = ({ db, agency }) =>
-  db
-    .selectFrom('users')
-    .select('id')
-    .where('agencyId', '=', agency.id)
-    .where('role', '=', 'admin')
-    .where('active', '=', true);
+const adminRows = ({ db, agency }) =>
+  db.selectFrom('users').where('agencyId', '=', agency.id).where('role', '=', 'admin');
+
+export const listAdmins = (ctx, page) => pageOf(adminRows(ctx).select(USER_FIELDS), page, ['id']);
 
 export const activeAdminIds = async (ctx) =>
-  (await activeAdmins(ctx).execute()).map(({ id }) => id);
+  (await adminRows(ctx).select('id').where('active', '=', true).execute()).map(({ id }) => id);
 
 export const setMemberActive = async (ctx, { id, role }, active) => {
   const user = found(

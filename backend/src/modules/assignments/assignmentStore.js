@@ -1,4 +1,7 @@
 // Every read and write of an assignment's row. A write also records history and announces itself.
+import { sql } from 'kysely';
+import { EDITABLE_STATUSES } from '#domain/assignments/states.js';
+import { searchKey } from '#domain/fields.js';
 import { found } from '#domain/problems.js';
 import { unique } from '#domain/records.js';
 import { newId } from '../../db/rows.js';
@@ -66,6 +69,23 @@ export const announceAssignment = async (ctx, job) => {
     job.id,
     offers.map(({ providerId }) => providerId),
   );
+};
+
+/** A client's jobs follow its name. They are the same jobs, so their history says nothing. */
+export const renameClientOnJobs = async (ctx, client, clientName) => {
+  const oldLength = [...searchKey(client.name)].length;
+  await ctx.db
+    .updateTable('assignments')
+    .set({
+      clientName,
+      searchText: sql`substr("searchText", 1, length("searchText") - ${oldLength}) || ${searchKey(clientName)}`,
+    })
+    .where('clientId', '=', client.id)
+    .execute();
+  const current = assignmentRows(ctx)
+    .where('clientId', '=', client.id)
+    .where('status', 'in', EDITABLE_STATUSES);
+  for (const job of await current.execute()) await announceAssignment(ctx, job);
 };
 
 // Each seat shows who holds the others.

@@ -4,7 +4,7 @@ import { dispatchProblem } from '#domain/assignments/problems.js';
 import { assignmentFields, MAX_TEAM_SEATS } from '#domain/assignments/schemas.js';
 import { expandBooking } from '#domain/assignments/series.js';
 import { isEditable, wrongStatus } from '#domain/assignments/states.js';
-import { nameKey, searchKey } from '#domain/fields.js';
+import { searchKey } from '#domain/fields.js';
 import { distanceKm } from '#domain/geo/distance.js';
 import { resolveLanguagePair } from '#domain/languages/languages.js';
 import { pick } from '#domain/records.js';
@@ -40,10 +40,11 @@ export const locateJob = async (ctx, { address, lat, lng }) => {
 export const derivedColumns = (job, client, agency) => ({
   clientId: client.id,
   clientName: client.name,
-  consumerKey: job.consumerName ? nameKey(job.consumerName) : null,
+  consumerKey: job.consumerName ? searchKey(job.consumerName) : null,
   languages: resolveLanguagePair(job.languagePair, agency),
+  // The client comes last, where `renameClientOnJobs` looks for it.
   searchText: searchKey(
-    [job.reference, job.title, client.name, job.consumerName, job.clientReference]
+    [job.reference, job.title, job.consumerName, job.clientReference, client.name]
       .filter(Boolean)
       .join(' '),
   ),
