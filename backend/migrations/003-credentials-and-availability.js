@@ -5,9 +5,14 @@ export const up = async (db) => {
   await createTable(db, 'files', {
     id: 'text',
     agencyId: '>agencies',
+    ownerId: '>users',
     mimeType: 'text',
-    bytes: 'bytes',
+    size: 'integer',
+    pageCount: 'integer',
     createdAt: 'text',
+    // Last, since SQLite reads through a large value to reach any column after it.
+    thumbnail: 'bytes?',
+    bytes: 'bytes',
   });
 
   await createTable(db, 'credentials', {
@@ -23,17 +28,25 @@ export const up = async (db) => {
     language: 'text?',
     state: 'text?',
     fileId: '>files?',
-    fileType: 'text?',
     status: 'text',
     verifiedAt: 'text?',
     reviewedBy: '>users?',
+    reviewedAt: 'text?',
+    reviewMethod: 'text?',
     rejectReason: 'text?',
+    revoked: 'boolean=false',
+    renewsId: '>credentials?',
+    // The last expiry notice: the date that it was about, and how many days ahead it was due.
+    noticeFor: 'text?',
+    noticeDays: 'integer?',
     version: 'integer=1',
     createdAt: 'text',
     deletedAt: 'text?',
   });
   await createIndex(db, 'credentials', 'provider', ['providerId']);
   await createIndex(db, 'credentials', 'status', ['agencyId', 'status', 'expiresOn']);
+  await createIndex(db, 'credentials', 'list', ['agencyId', 'id']);
+  await createIndex(db, 'credentials', 'file', ['fileId'], { where: '"fileId" is not null' });
 
   await createTable(db, 'availabilityBlocks', {
     id: 'text',

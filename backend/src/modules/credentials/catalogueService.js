@@ -1,0 +1,74 @@
+// The agency's credential types, and what it requires for every job.
+import { catalogueOf, editedType, keysOf } from '#domain/credentials/catalogue.js';
+import { credentialProblem } from '#domain/credentials/problems.js';
+import { MAX_CREDENTIAL_TYPES } from '#domain/credentials/schemas.js';
+import { STARTING_TYPES } from '#domain/credentials/startingTypes.js';
+import { found } from '#domain/problems.js';
+import { newId } from '../../db/rows.js';
+import { recheckJobs } from '../matching/recheckService.js';
+import { allProviders } from '../providers/roster.js';
+import { credentialRows } from './credentialStore.js';
+
+const BLANK_TYPE = { aliases: [], perLanguage: false, perState: false, countsAs: [] };
+
+/** Either setting can change who is cleared, so every booked job and pending offer is checked again. */
+const saveRules = async (ctx, changes) => {
+  await ctx.db.updateTable('agencies').set(changes).where('id', '=', ctx.agency.id).execute();
+  ctx.agency = { ...ctx.agency, ...changes };
+  const everyone = (await allProviders(ctx)).map(({ id }) => id);
+  ctx.announce('credential-rules', ctx.agency.id, everyone);
+  ctx.announce('agency', ctx.agency.id);
+  await recheckJobs(ctx, {});
+};
+
+const saveEdit = (ctx, id, edit) =>
+  saveRules(ctx, {
+    credentialTypeEdits: [
+      ...ctx.agency.credentialTypeEdits.filter((other) => other.id !== id),
+      ...(edit ? [edit] : []),
+    ],
+  });
+
+const findType = ({ agency }, id) =>
+  found(catalogueOf(agency).types.find((type) => type.id === id));
+
+export const listTypes = ({ agency }) => {
+  const { types } = catalogueOf(agency);
+  const exists = (id) => types.some((type) => type.id === id);
+  const items = types
+    .map((type) => ({ ...type, countsAs: type.countsAs.filter(exists) }))
+    .sort((a, b) => a.name.localeCompare(b.name, 'en'));
+  return { items, nextCursor: null };
+};
+
+const saveType = async (ctx, before, fields) => {
+  const type = editedType(catalogueOf(ctx.agency), before, fields);
+  await saveEdit(ctx, type.id, type);
+  return type;
+};
+
+export const addType = (ctx, fields) => {
+  if (catalogueOf(ctx.agency).types.length >= MAX_CREDENTIAL_TYPES)
+    throw credentialProblem('too_many_credential_types');
+  return saveType(ctx, { id: newId(), ...BLANK_TYPE }, fields);
+};
+
+export const editType = (ctx, id, fields) => saveType(ctx, findType(ctx, id), fields);
+
+export const removeType = async (ctx, id) => {
+  const type = findType(ctx, id);
+  if (await credentialRows(ctx).where('typeKey', 'in', keysOf(type)).limit(1).executeTakeFirst())
+    throw credentialProblem('credential_type_in_use');
+  const isStarting = STARTING_TYPES.some((starting) => starting.id === id);
+  await saveEdit(ctx, id, isStarting ? { id, removed: true } : null);
+  return type;
+};
+
+export const agencyRequirements = ({ agency }) => ({
+  requiredCredentials: agency.requiredCredentials,
+});
+
+export const setAgencyRequirements = async (ctx, requirements) => {
+  await saveRules(ctx, requirements);
+  return agencyRequirements(ctx);
+};

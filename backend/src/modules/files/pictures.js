@@ -1,0 +1,45 @@
+// Turns documents into JPEG pictures, which every browser and phone can show.
+import { PDF } from '#domain/files/documents.js';
+
+const THUMBNAIL_SIDE = 320;
+const PAGE_SIDE = 2200;
+const PHOTO_SIDE = 4096;
+const DECODE_TIMEOUT_MS = 30_000;
+
+// The libraries load at first use, which keeps them out of the server's start.
+let pool;
+const decode = async (name, task) => {
+  const { Piscina } = await import('piscina');
+  pool ??= new Piscina({
+    filename: new URL('decoders.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 2,
+    idleTimeout: 60_000,
+  });
+  return pool.run(task, { name, signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
+};
+
+const toJpeg = async (input, side, options) => {
+  const { default: sharp } = await import('sharp');
+  return sharp(input, options)
+    .autoOrient()
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 85 })
+    .toBuffer();
+};
+
+const pixelsToJpeg = ({ data, width, height }, side) =>
+  toJpeg(data, side, { raw: { width, height, channels: 4 } });
+
+export const heicToJpeg = async (bytes) =>
+  pixelsToJpeg(await decode('decodeHeic', { bytes }), PHOTO_SIDE);
+
+export const pdfPage = async (bytes, page) =>
+  pixelsToJpeg(await decode('renderPdfPage', { bytes, page, side: PAGE_SIDE }), PAGE_SIDE);
+
+export const previewOf = async (mimeType, bytes) => {
+  if (mimeType !== PDF) return { pageCount: 1, thumbnail: await toJpeg(bytes, THUMBNAIL_SIDE) };
+  const first = await decode('renderPdfPage', { bytes, page: 1, side: THUMBNAIL_SIDE });
+  return { pageCount: first.pageCount, thumbnail: await pixelsToJpeg(first, THUMBNAIL_SIDE) };
+};
