@@ -1,9 +1,8 @@
-// A notification is stored in the transaction that causes it, and pushed after the commit.
+// A notification is stored in the transaction that causes it, with what must still be done about it.
+import { emailDueAt } from '#domain/notifications/email.js';
 import { assignmentMessage } from '#domain/notifications/messages.js';
-import { pick } from '#domain/records.js';
-import { insertAll, newId, pageOf } from '../../db/rows.js';
-
-const FIELDS = ['id', 'kind', 'message', 'assignmentId', 'record', 'createdAt', 'seenAt'];
+import { insertAll, newId } from '../../db/rows.js';
+import { push } from './pushDelivery.js';
 
 /** `message` may show on a locked phone, so it names no client, consumer or place. `record` is `{kind, id}`. */
 export const notify = async (
@@ -19,13 +18,16 @@ export const notify = async (
     message,
     assignmentId,
     record,
+    recordId: record?.id ?? assignmentId,
     createdAt: ctx.now,
     seenAt: null,
+    pushPendingSince: ctx.now,
+    emailDueAt: ctx.gateways.mail && assignmentId ? emailDueAt(kind, ctx.now) : null,
   }));
   await insertAll(ctx.db, 'notifications', rows);
   for (const row of rows) {
     ctx.announce('notification', row.id, [row.userId], { admins: false });
-    ctx.afterCommit(() => ctx.gateways.push.send(row.userId, pick(row, FIELDS)));
+    ctx.afterCommit(() => push(ctx, row));
   }
 };
 
@@ -37,11 +39,3 @@ export const notifyAboutJobs = (ctx, userIds, kind, [job, ...others]) =>
     assignmentId: job.id,
     record: { kind: 'assignment', id: job.id },
   });
-
-export const listNotifications = ({ db, user }, page) =>
-  pageOf(
-    db.selectFrom('notifications').select(FIELDS).where('userId', '=', user.id),
-    page,
-    ['id'],
-    'desc',
-  );

@@ -1,0 +1,3 @@
+/** Where the outside world finds `path`, or null when the operator has not said. */
+export const publicAddress = ({ publicUrl }, path) =>
+  publicUrl ? publicUrl.replace(/\/+$/, '') + path : null;

@@ -1,0 +1,67 @@
+// Reading the inbox, and marking it seen.
+import { remindersFor, MAX_REMINDERS } from '#domain/notifications/reminders.js';
+import { pageOf } from '../../db/rows.js';
+
+export const NOTIFICATION_FIELDS = [
+  'id',
+  'kind',
+  'message',
+  'assignmentId',
+  'record',
+  'createdAt',
+  'seenAt',
+];
+
+export const countUnread = async ({ db, user }) => {
+  const { unread } = await db
+    .selectFrom('notifications')
+    .select(({ fn }) => fn.countAll().as('unread'))
+    .where('userId', '=', user.id)
+    .where('seenAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  return { unread: Number(unread) };
+};
+
+export const listNotifications = async (ctx, { unread, ...page }) => {
+  const inbox = ctx.db
+    .selectFrom('notifications')
+    .select(NOTIFICATION_FIELDS)
+    .where('userId', '=', ctx.user.id)
+    .$if(Boolean(unread), (query) => query.where('seenAt', 'is', null));
+  return { ...(await pageOf(inbox, page, ['id'], 'desc')), ...(await countUnread(ctx)) };
+};
+
+/** Marks the caller's notifications that `narrow` selects, which also calls off their e-mail. */
+export const markSeenWhere = async (ctx, narrow) => {
+  const [first] = await ctx.db
+    .updateTable('notifications')
+    .set({ seenAt: ctx.now, emailDueAt: null, pushPendingSince: null })
+    .where('userId', '=', ctx.user.id)
+    .where('seenAt', 'is', null)
+    .$call(narrow)
+    .returning('id')
+    .execute();
+  // One hint makes the person's other devices fetch the whole inbox again.
+  if (first) ctx.announce('notification', first.id, [ctx.user.id], { admins: false });
+};
+
+export const markSeen = async (ctx, { ids, recordId, upToId }) => {
+  await markSeenWhere(ctx, (query) => {
+    if (ids) return query.where('id', 'in', ids);
+    return recordId ? query.where('recordId', '=', recordId) : query.where('id', '<=', upToId);
+  });
+  return countUnread(ctx);
+};
+
+export const listReminders = async ({ db, user, agency, now }) => {
+  const jobs = await db
+    .selectFrom('assignments')
+    .select(['id', 'reference', 'mode', 'start'])
+    .where('providerId', '=', user.id)
+    .where('status', '=', 'accepted')
+    .where('start', '>', now)
+    .orderBy('start')
+    .limit(MAX_REMINDERS)
+    .execute();
+  return { items: remindersFor(jobs, agency.timeZone, now), nextCursor: null };
+};
