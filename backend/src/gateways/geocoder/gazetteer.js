@@ -2,16 +2,18 @@
 // because people put the building's name first.
 import moment from 'moment-timezone';
 import { distanceKm } from '#domain/geo/distance.js';
-import { keyOf, matchesAtEnd, placeKey, wordsOf } from './placeWords.js';
+import { locateAbroad } from './abroad.js';
+import { addressParts } from './addressText.js';
+import { matchesAtEnd, placeKey, wordsOf } from './placeWords.js';
 import { loadUsPostcodes } from './usPostcodes.js';
-import { COUNTRY_BY_KEY, namesRegion, townsIn } from './worldTowns.js';
+import { countryNamed, townsIn } from './worldTowns.js';
 
 // Further than this from the town named beside it, a postcode is taken for a typing slip.
 const POSTCODE_REACH_KM = 60;
 // In postcodes: a town needs no state when it is this large and dwarfs its namesakes.
 const CITY_SIZE = 10;
 const CITY_DOMINANCE = 3;
-const TRAILING_UNIT = /[\s,]+(#|(suite|ste|room|rm|unit|floor|apt)\b\.?)\s*#?\w*\d\w*\s*$/i;
+const CANADIAN_POSTCODE = /\b[a-z]\d[a-z] ?\d[a-z]\d\b/i;
 
 let usData;
 const us = () => (usData ??= loadUsPostcodes());
@@ -54,41 +56,41 @@ const locateUsCity = (name) => {
   return first?.size >= Math.max(CITY_SIZE, CITY_DOMINANCE * (second?.size ?? 0)) ? first : null;
 };
 
-/** A town followed by its region, or a town whose name the country has once. */
-const locateAbroad = (words, country) => {
-  const named = words.filter((word) => !/\d/.test(word));
-  const withRegion = [1, 2, 3].flatMap((length) =>
-    matchesAtEnd(named.slice(0, -length), (key) =>
-      townsIn(country, key).find((town) => namesRegion(keyOf(named.slice(-length)), town)),
-    ),
-  );
-  const alone = matchesAtEnd(
-    named,
-    (key) => townsIn(country, key).length === 1 && townsIn(country, key)[0],
-  );
-  return (withRegion[0] ?? alone[0])?.value;
-};
-
 const locate = (address, timeZone) => {
-  const words = wordsOf(address.replace(TRAILING_UNIT, ''));
+  const parts = addressParts(address);
+  const words = parts.flatMap(wordsOf);
   // Tried first, since "Georgia" and "New Mexico" end in a country's name.
   const inUs = locateInUs(words);
   const homeCountries = moment.tz.zone(timeZone).countries();
-  if (inUs && homeCountries.includes('US')) return inUs;
+  const isHomeUs = homeCountries.includes('US');
+  if (inUs && isHomeUs) return inUs;
 
-  const [country] = matchesAtEnd(words, (key) => COUNTRY_BY_KEY.get(key));
-  if (country)
-    return (
-      (country.value === 'US'
-        ? locateInUs(country.before)
-        : locateAbroad(country.before, country.value)) ?? inUs
-    );
-  if (homeCountries.includes('US')) return locateUsCity(address.split(',').at(-1));
+  const toLastName = words.slice(0, words.findLastIndex((word) => !/\d/.test(word)) + 1);
+  const [country] = matchesAtEnd(toLastName, countryNamed);
+  if (country?.value === 'US')
+    return locateInUs(country.before) ?? locateUsCity(parts.at(-2) ?? '');
+  if (!country && isHomeUs && !CANADIAN_POSTCODE.test(address))
+    return locateUsCity(parts.at(-1) ?? '');
+
+  const readings = [
+    ...(country
+      ? [
+          locateAbroad(parts, country.value, {
+            ignoredAtEnd: toLastName.length - country.before.length,
+          }),
+        ]
+      : []),
+    // "New South Wales" ends in a country's name too, and "Singapore" is also the town.
+    ...(CANADIAN_POSTCODE.test(address) ? ['CA'] : homeCountries)
+      .filter((code) => code !== 'US')
+      .map((code) => locateAbroad(parts, code))
+      .map(({ sure, likely }) => ({ sure, likely: !country && likely })),
+  ];
+  // Elsewhere, five digits alone are that country's postcode.
+  const namesUsPlace = inUs && toLastName.length > 0;
   return (
-    homeCountries
-      .slice(0, 3)
-      .map((code) => locateAbroad(words, code))
-      .find(Boolean) ?? inUs
+    readings.find(({ sure }) => sure)?.sure ??
+    (namesUsPlace ? inUs : readings.find(({ likely }) => likely)?.likely)
   );
 };
 
