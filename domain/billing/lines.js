@@ -21,6 +21,12 @@ export const bookedHours = ({ start, end }) => roundedHours(minutesBetween(start
 export const workedHours = ({ checkInAt, checkOutAt }) =>
   roundedHours(minutesBetween(checkInAt, checkOutAt));
 
+export const isChargeable = (job) => job.status === 'completed' || job.cancellationBillable;
+
+const CHARGE_FIELDS = ['checkInAt', 'checkOutAt', 'cancellationBillable', 'payRate', 'billRate'];
+export const changesCharge = (before, after) =>
+  CHARGE_FIELDS.some((name) => before[name] !== after[name]);
+
 /** The hours that a completed job, or a billable cancellation, is charged for: `[{kind, hours}]`. */
 export const chargesFor = (job) => {
   const minimum = (job.billingTerms?.minimumMinutes ?? 0) / 60;

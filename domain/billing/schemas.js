@@ -3,6 +3,7 @@ import {
   commaList,
   date,
   decimal,
+  flag,
   listOf,
   money,
   oneOf,
@@ -97,3 +98,5 @@ export const clientTermsSchema = z.object({
 export const agencyTermsSchema = clientTermsSchema.extend({
   paymentNote: optional(text('How to pay', 1000)),
 });
+
+export const cancellationChargeSchema = z.object({ billable: flag('Billable') });

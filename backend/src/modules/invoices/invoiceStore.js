@@ -1,0 +1,103 @@
+// Reading invoices as the caller may see them, and writing their rows.
+import { withFlag } from '#domain/billing/timeFlags.js';
+import { found } from '#domain/problems.js';
+import { pick } from '#domain/records.js';
+import { pageOf } from '../../db/rows.js';
+import { isAdmin } from '../../middleware/authenticate.js';
+import { markJobs } from '../billing/chargeableJobs.js';
+
+const LINE_FIELDS = [
+  'id',
+  'invoiceId',
+  'assignmentId',
+  'kind',
+  'description',
+  'quantity',
+  'unitPrice',
+  'amount',
+  'job',
+];
+
+const visibleInvoices = (ctx) =>
+  ctx.db
+    .selectFrom('invoices')
+    .where('invoices.agencyId', '=', ctx.agency.id)
+    .$if(!isAdmin(ctx), (query) => query.where('invoices.providerId', '=', ctx.user.id));
+
+const withProvider = (query) =>
+  query
+    .innerJoin('users', 'users.id', 'invoices.providerId')
+    .selectAll('invoices')
+    .select(['users.name as providerName', 'users.active as providerActive']);
+
+export const filteredInvoices = (ctx, { status, providerId }) =>
+  withProvider(visibleInvoices(ctx))
+    .$if(Boolean(status), (query) => query.where('invoices.status', 'in', status))
+    .$if(Boolean(providerId), (query) => query.where('invoices.providerId', '=', providerId));
+
+export const listInvoices = (ctx, query) =>
+  pageOf(filteredInvoices(ctx, query), query, ['invoices.id'], 'desc');
+
+export const countInvoices = async (ctx) => {
+  const rows = await visibleInvoices(ctx)
+    .select((select) => ['status', select.fn.countAll().as('count')])
+    .groupBy('status')
+    .execute();
+  return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
+};
+
+export const findInvoice = async (ctx, id) =>
+  found(await filteredInvoices(ctx, {}).where('invoices.id', '=', id).executeTakeFirst());
+
+export const linesOf = ({ db }, invoice) =>
+  db
+    .selectFrom('invoiceLines')
+    .selectAll()
+    .where('invoiceId', '=', invoice.id)
+    .orderBy('position')
+    .execute();
+
+export const copyOf = ({ db }, invoice) =>
+  db
+    .selectFrom('invoices')
+    .select(['id', 'number'])
+    .where('copiedFromId', '=', invoice.id)
+    .executeTakeFirst();
+
+const presentLine = (line) => ({
+  ...withFlag(pick(line, LINE_FIELDS)),
+  receipt: line.receipt && {
+    ...pick(line.receipt, ['name', 'type', 'size']),
+    url: `/invoices/${line.invoiceId}/lines/${line.id}/receipt`,
+  },
+});
+
+export const showInvoice = async (ctx, id) => {
+  const invoice = await findInvoice(ctx, id);
+  return {
+    ...invoice,
+    lines: (await linesOf(ctx, invoice)).map(presentLine),
+    copiedTo: (invoice.status === 'rejected' && (await copyOf(ctx, invoice))) || null,
+  };
+};
+
+export const announceInvoice = (ctx, { id, providerId }) =>
+  ctx.announce('invoice', id, [providerId]);
+
+export const changeInvoice = async (ctx, invoice, changes) => {
+  await ctx.db.updateTable('invoices').set(changes).where('id', '=', invoice.id).execute();
+  announceInvoice(ctx, invoice);
+};
+
+export const heldJobIds = async ({ db }, invoice) =>
+  (
+    await db.selectFrom('assignments').select('id').where('invoiceId', '=', invoice.id).execute()
+  ).map(({ id }) => id);
+
+const setInvoiced = (invoiced) => async (ctx, invoice, jobIds) => {
+  await markJobs(ctx, jobIds, { invoiced, invoiceId: invoiced ? invoice.id : null });
+  for (const id of jobIds) ctx.announce('assignment', id, [invoice.providerId]);
+};
+
+export const holdJobs = setInvoiced(true);
+export const freeJobs = setInvoiced(false);
