@@ -22,7 +22,7 @@ const ASSIGNMENT_EVENTS = {
   'times-set': 'Times corrected',
 };
 
-/** `others` counts further dates of the same series that the same event touched. */
+/** `others` counts further jobs, such as the dates of a series, that the same event touched. */
 export const assignmentMessage = (kind, job, timeZone, others = 0) =>
   `${ASSIGNMENT_EVENTS[kind]}: ${job.reference}, ${formatInstant(job.start, timeZone)}` +
-  (others ? `, and ${others} more in the series` : '');
+  (others ? `, and ${others} more` : '');

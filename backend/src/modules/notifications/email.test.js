@@ -115,5 +115,5 @@ test('an offer of a series is e-mailed while any of its dates is open', async ()
   });
   await people.assign(admin, job, providers[1]);
   await wait(2);
-  expect(mailTo(providers[0])).toEqual([expect.stringContaining('and 2 more in the series')]);
+  expect(mailTo(providers[0])).toEqual([expect.stringContaining('and 2 more')]);
 });
