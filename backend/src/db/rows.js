@@ -8,10 +8,10 @@ export { v7 as newId } from 'uuid';
 // Keeps a statement under both databases' limits on parameters.
 const CHUNK_SIZE = 400;
 
-export const inChunks = async (items, run) => {
+export const inChunks = async (items, run, size = CHUNK_SIZE) => {
   const results = [];
-  for (let from = 0; from < items.length; from += CHUNK_SIZE) {
-    results.push(await run(items.slice(from, from + CHUNK_SIZE)));
+  for (let from = 0; from < items.length; from += size) {
+    results.push(await run(items.slice(from, from + size)));
   }
   return results.flat();
 };
