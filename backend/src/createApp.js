@@ -34,7 +34,7 @@ export const createApp = (runtime) => {
   if (runtime.logger.isLevelEnabled('info')) app.use(requestLog(runtime.logger));
   app.use(helmet({ contentSecurityPolicy }));
   // Callers prove themselves with a bearer token, never a cookie, so any origin may ask.
-  app.use(cors({ maxAge: 7200 }));
+  app.use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition'] }));
 
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', webApp());

@@ -19,6 +19,8 @@ export const runSweeps = async (runtime) => {
 export const startSweeps = (runtime) => {
   let running;
   const cron = new Cron(EVERY_15_SECONDS, { protect: true }, () => (running = runSweeps(runtime)));
+  // Work that a crash cut off should not wait for the first tick.
+  cron.trigger();
   return async () => {
     cron.stop();
     await running;
