@@ -1,16 +1,18 @@
 // Turns weekly blocks and dated exceptions into real time ranges.
-import { addDays, datesBetween, localDate, localMs, weekdayOf } from '../time/calendar.js';
+import { addDays, boundaryMs, datesBetween, localDate, weekdayOf } from '../time/calendar.js';
 import { covers, mergeRanges, overlaps, subtractRanges } from '../time/ranges.js';
 
 const dayOf = (date, timeZone) => {
   const known = new Map();
-  const at = (time) => known.get(time) ?? known.set(time, localMs(date, time, timeZone)).get(time);
+  const at = (time) =>
+    known.get(time) ?? known.set(time, boundaryMs(date, time, timeZone)).get(time);
   return { date, weekday: weekdayOf(date), at };
 };
 
 /**
  * Returns a function from a provider's blocks to `{available, unavailable}` ranges around `span`,
- * in milliseconds. It is built once per span because zone look-ups are the costly part.
+ * in milliseconds and exact only within it. It is built once per span because zone look-ups are
+ * the costly part.
  */
 export const availabilityWithin = (span, timeZone) => {
   // An overnight block from the day before can reach into the span.
@@ -28,7 +30,9 @@ export const availabilityWithin = (span, timeZone) => {
         if (date ? date !== day.date : weekday !== day.weekday) continue;
         const lastDay = endTime <= startTime ? days[index + 1] : day;
         const range = { start: day.at(startTime), end: lastDay.at(endTime) };
-        if (overlaps(range, span)) (date ? dated : weekly)[kind].push(range);
+        // A block that the clocks skip altogether has no length.
+        if (range.start < range.end && overlaps(range, span))
+          (date ? dated : weekly)[kind].push(range);
       }
     }
     const usual = subtractRanges(weekly.available, weekly.unavailable);

@@ -1,6 +1,6 @@
 // Days and clock times in an agency's zone. Dates are YYYY-MM-DD, and weekday 0 is Sunday.
 import moment from 'moment-timezone';
-import { DAY_MS, MINUTE_MS, toInstant, toMs } from './instants.js';
+import { DAY_MS, MINUTE_MS, rangeOf, toInstant, toMs } from './instants.js';
 
 export const isTimeZone = (name) => moment.tz.zone(name) != null;
 export const canonicalTimeZone = (name) => moment.tz.zone(name).name;
@@ -34,16 +34,33 @@ export const localInstant = (date, time, timeZone) => {
   return localTime(ms, timeZone) === time ? toInstant(ms) : null;
 };
 
+/**
+ * When the clocks first reach a local time, in milliseconds. Every skipped time is reached at the
+ * jump, so a later time never comes sooner, as the edges of ranges require.
+ */
+export const boundaryMs = (date, time, timeZone) => {
+  const ms = localMs(date, time, timeZone);
+  if (localTime(ms, timeZone) === time) return ms;
+  return moment.tz.zone(timeZone).untils.findLast((change) => change <= ms);
+};
+
 export const SKIPPED_TIME_MESSAGE =
   'That time does not exist on this date, because the clocks go forward';
 
-export const startOfDay = (date, timeZone) => toInstant(localMs(date, '00:00', timeZone));
+export const startOfDay = (date, timeZone) => toInstant(boundaryMs(date, '00:00', timeZone));
 
 /** The instants that bound a run of local days, both dates included. */
 export const spanOfDays = (first, last, timeZone) => ({
   start: startOfDay(first, timeZone),
   end: startOfDay(addDays(last, 1), timeZone),
 });
+
+/** `count` local days from `first`, each as `{date, start, end}` in milliseconds. */
+export const localDays = (first, count, timeZone) =>
+  datesBetween(first, addDays(first, count - 1)).map((date) => ({
+    date,
+    ...rangeOf(spanOfDays(date, date, timeZone)),
+  }));
 
 export const weekAround = (instant, timeZone) => {
   const sunday = startOfWeek(localDate(instant, timeZone));

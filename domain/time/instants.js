@@ -15,3 +15,4 @@ export const wholeMinute = (instant) =>
 
 /** A record's start and end as a range in milliseconds. */
 export const rangeOf = ({ start, end }) => ({ start: toMs(start), end: toMs(end) });
+export const instantsOf = ({ start, end }) => ({ start: toInstant(start), end: toInstant(end) });

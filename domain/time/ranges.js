@@ -27,3 +27,28 @@ export const subtractRanges = (ranges, cuts) =>
 /** `ranges` must be merged. */
 export const covers = (ranges, { start, end }) =>
   ranges.some((range) => range.start <= start && end <= range.end);
+
+/** The parts of `ranges` that lie within `span`. */
+export const clipRanges = (ranges, span) =>
+  ranges
+    .filter((range) => overlaps(range, span))
+    .map(({ start, end }) => ({
+      start: Math.max(start, span.start),
+      end: Math.min(end, span.end),
+    }));
+
+export const lengthWithin = (ranges, span) =>
+  clipRanges(ranges, span).reduce((total, { start, end }) => total + end - start, 0);
+
+/** Gives each range the lowest `lane` in which it overlaps no other. Sorted by start. */
+export const packIntoLanes = (ranges) => {
+  const laneEnds = [];
+  return [...ranges]
+    .sort((a, b) => a.start - b.start)
+    .map((range) => {
+      const free = laneEnds.findIndex((end) => end <= range.start);
+      const lane = free < 0 ? laneEnds.length : free;
+      laneEnds[lane] = range.end;
+      return { ...range, lane };
+    });
+};

@@ -1,0 +1,3 @@
+import { addColumns } from '../src/db/tables.js';
+
+export const up = (db) => addColumns(db, 'assignments', { duringTimeOff: 'boolean=false' });

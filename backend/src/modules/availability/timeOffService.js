@@ -1,0 +1,66 @@
+// Keeps each booked job's `duringTimeOff` flag true, and warns both sides when it is raised.
+import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
+import { BOOKED_STATUSES, isBooked } from '#domain/assignments/states.js';
+import { fallsInTimeOff, timeOffMessage } from '#domain/availability/timeOff.js';
+import { pick } from '#domain/records.js';
+import { addHours } from '#domain/time/instants.js';
+import { activeAdminIds } from '../accounts/membershipService.js';
+import { assignmentRows, changeAssignment } from '../assignments/assignmentStore.js';
+import { notify } from '../notifications/notificationService.js';
+import { blocksFrom } from './availabilityQueries.js';
+
+const comingJobs = (ctx, providerId) =>
+  assignmentRows(ctx)
+    .where('providerId', '=', providerId)
+    .where('status', 'in', BOOKED_STATUSES)
+    .where('start', '>', addHours(ctx.now, -24 * MAX_JOB_DAYS))
+    .where('end', '>', ctx.now)
+    .orderBy('start');
+
+const summarise = (job) => pick(job, ['id', 'reference', 'title', 'start', 'end']);
+
+export const jobsInTimeOff = async (ctx, providerId) =>
+  (await comingJobs(ctx, providerId).where('duringTimeOff', '=', true).execute()).map(summarise);
+
+/**
+ * Returns the jobs that this change of blocks put in time off. A job that was taken while its time
+ * was already marked unavailable is a choice that both sides confirmed, and is left unflagged.
+ */
+export const flagJobsInTimeOff = async (ctx, providerId, before, after) => {
+  const { timeZone } = ctx.agency;
+  const raised = [];
+  for (const job of await comingJobs(ctx, providerId).execute()) {
+    const duringTimeOff =
+      fallsInTimeOff(job, after, timeZone) &&
+      (job.duringTimeOff || !fallsInTimeOff(job, before, timeZone));
+    if (duringTimeOff === job.duringTimeOff) continue;
+    const action = duringTimeOff ? 'time-off-clash' : 'time-off-cleared';
+    await changeAssignment(ctx, job, { duringTimeOff }, { action });
+    if (duringTimeOff) raised.push(job);
+  }
+  if (raised.length) {
+    await notify(ctx, [providerId, ...(await activeAdminIds(ctx))], {
+      kind: 'time-off-clash',
+      message: timeOffMessage(raised, timeZone),
+      assignmentId: raised[0].id,
+      record: { kind: 'assignment', id: raised[0].id },
+    });
+  }
+  return raised.map(summarise);
+};
+
+/** Lowers the flag of a job that has moved out of the time off, or away from its holder. */
+export const settleTimeOff = async (ctx, { before, after }) => {
+  if (!before.duringTimeOff || !after.duringTimeOff) return;
+  const stands =
+    isBooked(after) &&
+    after.providerId === before.providerId &&
+    fallsInTimeOff(after, await blocksFrom(ctx, after.providerId), ctx.agency.timeZone);
+  // Part of the change that is being recorded and announced, so it makes no entry of its own.
+  if (!stands)
+    await ctx.db
+      .updateTable('assignments')
+      .set({ duringTimeOff: false })
+      .where('id', '=', after.id)
+      .execute();
+};

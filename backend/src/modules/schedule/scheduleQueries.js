@@ -1,0 +1,69 @@
+// What the board and the calendar show of jobs. Each column is one that an offer may show too.
+import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
+import { HELD_STATUSES, UNFILLED_STATUSES } from '#domain/assignments/states.js';
+import { addHours } from '#domain/time/instants.js';
+import { whereIn } from '../../db/rows.js';
+import { isAdmin } from '../../middleware/authenticate.js';
+
+const JOB_COLUMNS = [
+  'assignments.id',
+  'reference',
+  'title',
+  'clientName',
+  'serviceType',
+  'languagePair',
+  'mode',
+  'start',
+  'end',
+  'urgent',
+  'assignments.status',
+];
+
+// The first bound lets an index serve a question about `end`.
+const jobsWithin = ({ db }, { start, end }) =>
+  db
+    .selectFrom('assignments')
+    .select(JOB_COLUMNS)
+    .where('start', '>', addHours(start, -24 * MAX_JOB_DAYS))
+    .where('start', '<', end)
+    .where('end', '>', start);
+
+export const heldJobsOf = (ctx, providerIds, span) =>
+  whereIn(
+    jobsWithin(ctx, span)
+      .select(['providerId', 'duringTimeOff'])
+      .select(isAdmin(ctx) ? 'atRiskReason' : 'atRiskProviderReason as atRiskReason')
+      .where('status', 'in', HELD_STATUSES),
+    'providerId',
+    providerIds,
+  );
+
+export const offeredJobsOf = (ctx, providerIds, span) =>
+  whereIn(
+    jobsWithin(ctx, span)
+      .innerJoin('offers', 'offers.assignmentId', 'assignments.id')
+      .select('offers.providerId')
+      .where('offers.status', '=', 'pending')
+      .where('offers.expiresAt', '>', ctx.now),
+    'offers.providerId',
+    providerIds,
+  );
+
+export const unfilledJobs = (ctx, span) =>
+  jobsWithin(ctx, span)
+    .select('languages')
+    .where('agencyId', '=', ctx.agency.id)
+    .where('status', 'in', UNFILLED_STATUSES)
+    .orderBy('start')
+    .orderBy('id');
+
+export const verifiedCredentialTypes = ({ db, agency }) =>
+  db
+    .selectFrom('credentials')
+    .select(({ fn }) => ['typeKey as value', fn.min('type').as('label')])
+    .where('agencyId', '=', agency.id)
+    .where('status', '=', 'verified')
+    .where('deletedAt', 'is', null)
+    .groupBy('typeKey')
+    .orderBy('typeKey')
+    .execute();
