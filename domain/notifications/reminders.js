@@ -6,18 +6,24 @@ import { addMinutes } from '../time/instants.js';
 const DAY_BEFORE_MINUTES = 24 * 60;
 const TRAVEL_MINUTES = 60;
 const REMOTE_MINUTES = 15;
-// iOS keeps an app's 64 soonest, and Android's library allows 50.
+// Phones limit how many notifications an app may have waiting.
 export const MAX_REMINDERS = 48;
 
-/** The soonest reminders for accepted `jobs`. Like any notification, they name no client or place. */
-export const remindersFor = (jobs, timeZone, now) =>
+const wordsFor = ({ reference, start, timeZone, otherAgency }) =>
+  `Coming up: ${reference}${otherAgency ? ` for ${otherAgency}` : ''}, ${formatInstant(start, timeZone)}`;
+
+/**
+ * The soonest reminders for accepted `jobs`. Like any notification, they name no client or place.
+ * A job with `otherAgency` cannot be opened from the one that the person is signed in to.
+ */
+export const remindersFor = (jobs, now) =>
   jobs
     .flatMap((job) =>
       [DAY_BEFORE_MINUTES, isOnSite(job) ? TRAVEL_MINUTES : REMOTE_MINUTES].map((minutes) => ({
         id: `reminder:${job.id}:${minutes}`,
         at: addMinutes(job.start, -minutes),
-        message: `Coming up: ${job.reference}, ${formatInstant(job.start, timeZone)}`,
-        record: { kind: 'assignment', id: job.id },
+        message: wordsFor(job),
+        record: job.otherAgency ? null : { kind: 'assignment', id: job.id },
       })),
     )
     .filter(({ at }) => at > now)

@@ -88,3 +88,13 @@ test('reminders come before accepted jobs only, and name no client or place', as
   ]);
   expect(items[1].message).toBe(`Coming up: ${tomorrow.reference}, Tue 12 Jan, 09:00 EST`);
 });
+
+test("a person's jobs at their other agency are reminded of too, in that agency's zone", async () => {
+  const { provider } = await setUp();
+  const west = await newAgency(server, { name: 'West Access', timeZone: 'America/Los_Angeles' });
+  const job = await bookedJob(west, await people.newProvider(west, { email: provider.email }));
+  expect((await provider.get('/reminders')).items[0]).toMatchObject({
+    message: `Coming up: ${job.reference} for West Access, Wed 13 Jan, 06:00 PST`,
+    record: null,
+  });
+});

@@ -53,15 +53,21 @@ export const markSeen = async (ctx, { ids, recordId, upToId }) => {
   return countUnread(ctx);
 };
 
-export const listReminders = async ({ db, user, agency, now }) => {
-  const jobs = await db
-    .selectFrom('assignments')
-    .select(['id', 'reference', 'mode', 'start'])
-    .where('providerId', '=', user.id)
+/** Covers all the person's agencies, so that switching between them silences nothing. */
+export const listReminders = async ({ db, user, now }) => {
+  const rows = await db
+    .selectFrom('users')
+    .innerJoin('agencies', 'agencies.id', 'users.agencyId')
+    .innerJoin('assignments', 'assignments.providerId', 'users.id')
+    .select(['assignments.id', 'providerId', 'reference', 'mode', 'start'])
+    .select(['agencies.name', 'agencies.timeZone'])
+    .where('users.authId', '=', user.authId)
+    .where('users.active', '=', true)
     .where('status', '=', 'accepted')
     .where('start', '>', now)
     .orderBy('start')
     .limit(MAX_REMINDERS)
     .execute();
-  return { items: remindersFor(jobs, agency.timeZone, now), nextCursor: null };
+  const jobs = rows.map((row) => ({ ...row, otherAgency: row.providerId !== user.id && row.name }));
+  return { items: remindersFor(jobs, now), nextCursor: null };
 };

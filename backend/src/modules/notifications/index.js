@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { pageQuery } from '#domain/fields.js';
 import { seenSchema } from '#domain/notifications/schemas.js';
-import { MEMBERS, PROVIDERS } from '../../middleware/authenticate.js';
+import { MEMBERS } from '../../middleware/authenticate.js';
 import { emailUnseen } from './emailDelivery.js';
 import {
   countUnread,
@@ -43,7 +43,7 @@ export const routes = [
     method: 'get',
     path: '/reminders',
     summary: "The reminders that the caller's device should set for accepted jobs, soonest first",
-    access: PROVIDERS,
+    access: MEMBERS,
     handle: listReminders,
   },
 ];
