@@ -89,3 +89,9 @@ export const extraLine = ({ kind, description, quantity, unitPrice, assignmentId
 });
 
 export const formatQuantity = (line) => (isExtra(line) ? line.quantity : `${line.quantity} h`);
+
+/** Each job's reference by its id, for the extra lines that name one. */
+export const referencesOf = (lines) =>
+  new Map(
+    lines.filter(({ job }) => job).map(({ assignmentId, job }) => [assignmentId, job.reference]),
+  );
