@@ -53,9 +53,12 @@ const createInvoices = async (db) => {
     id: 'text',
     invoiceId: '>invoices',
     ...LINE,
-    receipt: 'json?',
+    receiptId: '>files?',
   });
   await createIndex(db, 'invoiceLines', 'invoice', ['invoiceId', 'position']);
+  await createIndex(db, 'invoiceLines', 'receipt', ['receiptId'], {
+    where: '"receiptId" is not null',
+  });
 };
 
 const createBills = async (db) => {

@@ -7,7 +7,14 @@ import { fieldProblem, problem } from '#domain/problems.js';
 import { indexBy, unique } from '#domain/records.js';
 import { insertAll, newId, whereIn } from '../../db/rows.js';
 import { PRICED_COLUMNS } from '../billing/chargeableJobs.js';
-import { changeInvoice, freeJobs, heldJobIds, holdJobs, linesOf } from './invoiceStore.js';
+import {
+  changeInvoice,
+  dropUnusedReceipts,
+  freeJobs,
+  heldJobIds,
+  holdJobs,
+  linesOf,
+} from './invoiceStore.js';
 
 const byStart = (a, b) => (a.start + a.id < b.start + b.id ? -1 : 1);
 
@@ -54,20 +61,21 @@ export const fillDraft = async (ctx, invoice, { assignmentIds, lines }) => {
 
   const unclaimed = indexBy(saved.filter(isExtra), 'id');
   const extras = (lines ?? [...unclaimed.values()]).map((line) => {
-    const { id, receipt } = unclaimed.get(line.id) ?? { receipt: line.receipt };
+    const { id, receiptId } = unclaimed.get(line.id) ?? { receiptId: line.receiptId };
     unclaimed.delete(id);
-    return { ...extraLine(line), id, receipt };
+    return { ...extraLine(line), id, receiptId };
   });
   const rows = [...jobs.flatMap(payLines), ...extras].map((line, position) => ({
     ...line,
     id: line.id ?? newId(),
-    receipt: line.receipt ?? null,
+    receiptId: line.receiptId ?? null,
     invoiceId: invoice.id,
     position,
   }));
 
   await ctx.db.deleteFrom('invoiceLines').where('invoiceId', '=', invoice.id).execute();
   await insertAll(ctx.db, 'invoiceLines', rows);
+  await dropUnusedReceipts(ctx, saved);
   await freeJobs(
     ctx,
     invoice,

@@ -9,6 +9,7 @@ import {
 import { pageQuery } from '#domain/fields.js';
 import { ADMINS, MEMBERS } from '../../middleware/authenticate.js';
 import { NOTHING } from '../../middleware/mountRoute.js';
+import { DOCUMENT_UPLOAD } from '../files/fileStore.js';
 import {
   copyInvoice,
   createInvoice,
@@ -18,7 +19,10 @@ import {
   submitInvoice,
 } from './draftService.js';
 import { countInvoices, listInvoices, showInvoice } from './invoiceStore.js';
+import { setReceipt } from './receiptService.js';
 import { reviewInvoice, reviewInvoices } from './reviewService.js';
+
+const RECEIPT_PATH = '/invoices/:id/lines/:lineId/receipt';
 
 /** Replies with the invoice whose id `act` returns, or else the one in the path. */
 const thenShow =
@@ -114,6 +118,21 @@ export const routes = [
     status: 201,
     body: NOTHING,
     handle: thenShow(copyInvoice),
+  },
+  {
+    method: 'put',
+    path: RECEIPT_PATH,
+    summary: "Attach a photo or PDF to a draft's mileage or expense line",
+    access: MEMBERS,
+    ...DOCUMENT_UPLOAD,
+    handle: (ctx, { params, prepared }) => setReceipt(ctx, params, prepared),
+  },
+  {
+    method: 'delete',
+    path: RECEIPT_PATH,
+    summary: "Remove a line's receipt",
+    access: MEMBERS,
+    handle: (ctx, { params }) => setReceipt(ctx, params, null),
   },
   reviewRoute('approve', 'Approve a submitted invoice'),
   reviewRoute('reject', 'Reject a submitted invoice, which frees its jobs', rejectionSchema),

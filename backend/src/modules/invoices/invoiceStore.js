@@ -2,9 +2,10 @@
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { found } from '#domain/problems.js';
 import { pick } from '#domain/records.js';
-import { pageOf } from '../../db/rows.js';
+import { pageOf, whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { markJobs } from '../billing/chargeableJobs.js';
+import { deleteFile, describeFiles } from '../files/fileStore.js';
 
 const LINE_FIELDS = [
   'id',
@@ -57,6 +58,17 @@ export const linesOf = ({ db }, invoice) =>
     .orderBy('position')
     .execute();
 
+export const receiptIdsOf = (lines) => lines.map(({ receiptId }) => receiptId).filter(Boolean);
+
+/** Deletes the receipts of `oldLines` that no line has any more. A copy shares its original's. */
+export const dropUnusedReceipts = async (ctx, oldLines) => {
+  const ids = receiptIdsOf(oldLines);
+  const used = receiptIdsOf(
+    await whereIn(ctx.db.selectFrom('invoiceLines').select('receiptId'), 'receiptId', ids),
+  );
+  for (const id of ids) if (!used.includes(id)) await deleteFile(ctx, id);
+};
+
 export const copyOf = ({ db }, invoice) =>
   db
     .selectFrom('invoices')
@@ -64,19 +76,16 @@ export const copyOf = ({ db }, invoice) =>
     .where('copiedFromId', '=', invoice.id)
     .executeTakeFirst();
 
-const presentLine = (line) => ({
-  ...withFlag(pick(line, LINE_FIELDS)),
-  receipt: line.receipt && {
-    ...pick(line.receipt, ['name', 'type', 'size']),
-    url: `/invoices/${line.invoiceId}/lines/${line.id}/receipt`,
-  },
-});
-
 export const showInvoice = async (ctx, id) => {
   const invoice = await findInvoice(ctx, id);
+  const lines = await linesOf(ctx, invoice);
+  const fileOf = await describeFiles(ctx, receiptIdsOf(lines));
   return {
     ...invoice,
-    lines: (await linesOf(ctx, invoice)).map(presentLine),
+    lines: lines.map((line) => ({
+      ...withFlag(pick(line, LINE_FIELDS)),
+      receipt: fileOf(line.receiptId),
+    })),
     copiedTo: (invoice.status === 'rejected' && (await copyOf(ctx, invoice))) || null,
   };
 };

@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { draftInvoice, setTimes, submittedInvoice, workedJob } from '../../../testing/billing.js';
 import { at, bookedJob, newAgency, newProviders } from '../../../testing/people.js';
 import { connectAs, eventually } from '../../../testing/sockets.js';
@@ -162,6 +163,35 @@ describe('drafts', () => {
       issuer: { name: provider.name },
     });
   });
+});
+
+test('a receipt is private, follows its line into a copy, and goes when no line has it', async () => {
+  const draft = await draftInvoice(provider, [await onDay(5)], { lines: [MILEAGE] });
+  const attach = async ({ id, lines }, index) => {
+    const create = { width: 8, height: 8, channels: 3, background: 'white' };
+    const form = new FormData();
+    form.append('file', new Blob([await sharp({ create }).png().toBuffer()]), 'receipt.png');
+    return provider.put(`/invoices/${id}/lines/${lines[index].id}/receipt`, form);
+  };
+  const statusFor = async (person, { url }) => (await person.attempt.get(url)).status;
+  await expect(attach(draft, 0)).rejects.toThrow(/receipt_needs_extra_line/);
+  const { receipt } = (await attach(draft, 1)).lines[1];
+  expect([await statusFor(admin, receipt), await statusFor(other, receipt)]).toEqual([200, 404]);
+
+  const line = { ...MILEAGE, id: draft.lines[1].id };
+  const edited = await provider.patch(`/invoices/${draft.id}`, { lines: [line, line] });
+  expect(edited.lines.map((each) => each.receipt)).toEqual([null, receipt, null]);
+  await provider.post(`/invoices/${draft.id}/submit`);
+  await expect(attach(draft, 1)).rejects.toThrow(/wrong_invoice_status/);
+
+  await admin.post(`/invoices/${draft.id}/reject`, { reason: 'Claimed twice' });
+  const copy = await provider.post(`/invoices/${draft.id}/copy`);
+  expect(copy.lines[1].receipt).toEqual(receipt);
+  const replacement = (await attach(copy, 1)).lines[1].receipt;
+  await provider.delete(`/invoices/${copy.id}`);
+  expect([await statusFor(admin, receipt), await statusFor(admin, replacement)]).toEqual([
+    200, 404,
+  ]);
 });
 
 describe('review', () => {
