@@ -112,7 +112,7 @@ export const up = async (db) => {
   const chargeable = `(status = 'completed' or "cancellationBillable")`;
   await index('invoice', ['invoiceId'], '"invoiceId" is not null');
   await index('bill', ['clientBillId'], '"clientBillId" is not null');
-  await index('uninvoiced', ['providerId', 'start', 'id'], `"invoiceId" is null and ${chargeable}`);
+  await index('uninvoiced', ['providerId', 'start', 'id'], `not invoiced and ${chargeable}`);
   await index(
     'unbilled',
     ['agencyId', 'clientId', 'start', 'id'],

@@ -30,7 +30,9 @@ const chargeable = ({ db, agency }) =>
   db.selectFrom('assignments').where('agencyId', '=', agency.id).where(CHARGEABLE);
 
 export const uninvoicedJobs = (ctx, providerId) =>
-  chargeable(ctx).where('providerId', '=', providerId).where('invoiceId', 'is', null);
+  chargeable(ctx)
+    .where('providerId', '=', providerId)
+    .where(sql`not invoiced`);
 
 export const unbilledJobs = (ctx) => chargeable(ctx).where('clientBillId', 'is', null);
 

@@ -22,7 +22,7 @@ const jobsToInvoice = async (ctx, invoice, ids) => {
   const jobs = await whereIn(
     ctx.db
       .selectFrom('assignments')
-      .select([...PRICED_COLUMNS, 'cancellationBillable', 'invoiceId', 'providerId']),
+      .select([...PRICED_COLUMNS, 'cancellationBillable', 'invoiced', 'invoiceId', 'providerId']),
     'id',
     ids,
   );
@@ -30,7 +30,7 @@ const jobsToInvoice = async (ctx, invoice, ids) => {
     throw problem('not_found');
   for (const job of jobs) {
     if (!isChargeable(job)) throw billingProblem('job_not_billable', { detail: job.reference });
-    if (job.invoiceId && job.invoiceId !== invoice.id)
+    if (job.invoiced && job.invoiceId !== invoice.id)
       throw billingProblem('already_invoiced', {
         message: `${job.reference} is already on an invoice.`,
       });
@@ -84,7 +84,7 @@ export const fillDraft = async (ctx, invoice, { assignmentIds, lines }) => {
   await holdJobs(
     ctx,
     invoice,
-    jobs.filter((job) => !job.invoiceId).map(({ id }) => id),
+    jobs.filter((job) => !job.invoiced).map(({ id }) => id),
   );
   await changeInvoice(ctx, invoice, {
     total: totalOf(rows),
