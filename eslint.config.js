@@ -1,16 +1,19 @@
 import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 
+const inApp = (config) => ({ ...config, files: ['mobile/**/*.js'] });
+
 export default [
-  { ignores: ['backend/web'] },
+  { ignores: ['backend/web', 'mobile/dist', 'mobile/ios', 'mobile/android'] },
   js.configs.recommended,
-  { rules: { 'no-unused-vars': ['error', { argsIgnorePattern: '^_' }] } },
-  { ignores: ['domain/**'], languageOptions: { globals: globals.node } },
-  { files: ['**/*.test.js', 'backend/testing/**'], languageOptions: { globals: globals.jest } },
+  ...expo.filter(({ files }) => !files || JSON.stringify(files).includes('.js')).map(inApp),
+  inApp({ rules: { 'import/no-unresolved': ['error', { ignore: ['^#domain/'] }] } }),
+  { rules: { 'no-unused-vars': ['error', { argsIgnorePattern: '^_', varsIgnorePattern: '^_' }] } },
+  { ignores: ['domain/**', 'mobile/src/**'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**', 'bench/**', '**/*.web.js'], languageOptions: { globals: globals.browser } },
   {
-    files: ['domain/**'],
-    rules: {
-      'no-restricted-imports': ['error', { patterns: ['node:*', '**/backend/**', '**/mobile/**'] }],
-    },
+    files: ['**/*.test.js', '**/testing/**', 'e2e/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
 ];

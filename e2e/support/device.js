@@ -1,0 +1,59 @@
+// Uses a page as a person would: by what things are called. A name is exact text or a pattern.
+import { AxeBuilder } from '@axe-core/playwright';
+
+const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+const actionsWithin = (page, scope) => {
+  const byRole = (role, name) => scope.getByRole(role, { name, exact: true });
+  const text = (words) => scope.getByText(words, { exact: true }).filter({ visible: true });
+  const field = (label) =>
+    scope.getByLabel(label, { exact: true }).filter({ visible: true }).last();
+  // An open dialog comes last in the page, and covers the rest.
+  const press = async (name, role = 'button') => {
+    await byRole(role, name).first().waitFor();
+    const dialog = page.getByRole('dialog').last().getByRole(role, { name, exact: true });
+    await ((await dialog.count()) ? dialog : byRole(role, name)).first().click();
+  };
+  return {
+    byRole,
+    text,
+    field,
+    press,
+    tab: (name) => press(name, 'tab'),
+    tick: (name) => press(name, 'checkbox'),
+    pick: (name) => press(name, 'radio'),
+    fill: (label, value) => field(label).fill(value),
+    /** Opens the Select with this label, and picks one option. */
+    select: async (label, option) => {
+      await press(new RegExp(`^${label}(:|$)`));
+      const dialog = page.getByRole('dialog', { name: label });
+      await dialog.waitFor();
+      if (await dialog.getByLabel('Search').count()) await dialog.getByLabel('Search').fill(option);
+      await dialog.getByLabel(option, { exact: true }).click();
+      const done = dialog.getByRole('button', { name: 'Done' });
+      if (await done.count()) await done.click();
+    },
+    sees: (words) => text(words).first().waitFor(),
+    seesNo: (words) => text(words).first().waitFor({ state: 'detached' }),
+    /** The same actions inside the group, or other role, of this name. */
+    within: (name, role = 'group') => actionsWithin(page, byRole(role, name).first()),
+  };
+};
+
+export const deviceOf = (page, url) => {
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
+  return {
+    page,
+    errors,
+    ...actionsWithin(page, page),
+    go: (path) => page.goto(`${url}/app/${path}`),
+    setOffline: (offline) => page.context().setOffline(offline),
+    screenshot: (name) => page.screenshot({ path: `screenshots/${name}.png` }),
+    /** What axe finds against WCAG 2.2 AA, a line each. */
+    violations: async () =>
+      (await new AxeBuilder({ page }).withTags(WCAG_AA).analyze()).violations.flatMap(
+        ({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+      ),
+  };
+};

@@ -1,0 +1,12 @@
+const { join } = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+const root = join(__dirname, '..');
+
+// The app shares domain/ with the server, under the same name.
+config.watchFolders = [...config.watchFolders, join(root, 'domain')];
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name.replace(/^#domain/, join(root, 'domain')), platform);
+
+module.exports = config;

@@ -1,0 +1,3 @@
+import PushToasts from '../../screens/common/PushToasts';
+
+export default { screens: [], slots: { background: [{ component: PushToasts }] } };

@@ -1,0 +1,48 @@
+// One person's cache of server data, kept on the device so that it can be read offline.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { DAY_MS } from '#domain/time/instants.js';
+import { isUnreachable } from './api';
+import { recheckConnection } from './connectivity';
+import { personalKey } from './personalStorage';
+import { toastFailure } from './toast';
+
+// Timers cannot wait longer than 24 days.
+const KEPT_MS = 21 * DAY_MS;
+
+/** `isOpen` turns false at sign-out, so that a late save does not bring the wiped cache back. */
+export const createQueryCache = (user, isOpen) => ({
+  client: new QueryClient({
+    queryCache: new QueryCache({
+      onError: (error, { state }) => {
+        if (!isUnreachable(error)) return;
+        recheckConnection();
+        if (state.data !== undefined) toastFailure(error);
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        gcTime: KEPT_MS,
+        staleTime: 30_000,
+        retry: (failures, error) => isUnreachable(error) && failures < 1,
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  }),
+  persistOptions: {
+    maxAge: KEPT_MS,
+    persister: createAsyncStoragePersister({
+      key: personalKey(user, 'queries'),
+      storage: {
+        getItem: (key) => AsyncStorage.getItem(key),
+        removeItem: (key) => AsyncStorage.removeItem(key),
+        setItem: async (key, value) => isOpen() && AsyncStorage.setItem(key, value),
+      },
+    }),
+    // The default drops a query's saved data after one failed refetch.
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, meta }) => Boolean(meta?.saved) && state.data !== undefined,
+    },
+  },
+});
