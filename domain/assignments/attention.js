@@ -26,6 +26,11 @@ const CONCERNS = [
     applies: (job, now) => isBooked(job) && job.atRiskReason && job.end > now,
     message: (job) => `At risk: ${job.atRiskReason}`,
   },
+  {
+    kind: 'time-off',
+    applies: (job, now) => isBooked(job) && job.duringTimeOff && job.end > now,
+    message: () => 'The provider has since marked this time unavailable',
+  },
   { kind: 'returned', applies: leftOpen('returned'), message: () => 'Returned by the provider' },
   {
     kind: 'everyone-declined',

@@ -10,6 +10,7 @@ export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'expired', 'wi
 /** Why an offer was withdrawn, in the words that its provider reads. */
 export const WITHDRAWAL_REASONS = {
   taken: 'Already taken',
+  assigned: 'Assigned to you directly',
   changed: 'The job changed',
   cancelled: 'The job was cancelled',
   withdrawn: 'Withdrawn by the agency',

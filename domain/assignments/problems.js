@@ -16,7 +16,7 @@ export const dispatchProblem = defineProblems({
   too_many_offers: [409, 'A job can have at most 5 pending offers.'],
   offer_expired: [409, 'This offer has expired.'],
   offer_closed: [409, 'This offer is no longer open.'],
-  nobody_to_offer: [409, 'Nobody is left who is eligible and not marked unavailable.'],
+  nobody_to_offer: [409, 'Everyone who is eligible and not marked unavailable has been asked.'],
   too_early_to_check_in: [409, 'Check-in opens 60 minutes before the start.'],
   not_in_series: [409, 'This job is not part of a series.'],
   team_full: [409, 'This team has as many seats as a job can have.'],

@@ -20,7 +20,7 @@ import { minutesBetween, wholeMinute } from '../time/instants.js';
 import { reasonSchema } from './holding.js';
 import { MODE_LABELS, SERVICE_TYPES } from './kinds.js';
 import { MAX_PENDING_OFFERS } from './offers.js';
-import { MAX_SERIES_DATES } from './series.js';
+import { MAX_SERIES_DATES, SEAT_FIELDS } from './series.js';
 import { STATUSES } from './states.js';
 
 export const MAX_JOB_DAYS = 14;
@@ -92,17 +92,6 @@ export const assignmentFields = z.object({
 /** One assignment. */
 export const assignmentSchema = withPinCheck(withJobTimeChecks(assignmentFields));
 
-/** What may differ between the seats of a team. */
-export const SEAT_FIELDS = [
-  'seatLabel',
-  'serviceType',
-  'languagePair',
-  'requiredCredentialType',
-  'requiredCredentials',
-  'billRate',
-  'payRate',
-];
-
 export const seatSchema = assignmentFields
   .pick(Object.fromEntries(SEAT_FIELDS.map((name) => [name, true])))
   .partial();
@@ -162,6 +151,10 @@ export const workedTimesSchema = withSpanChecks(
   ['checkInAt', 'checkOutAt'],
   'Check-out must be after check-in',
 );
+
+export const timeCorrectionSchema = workedTimesSchema.safeExtend({
+  noShow: flag('No-show').optional(),
+});
 
 export const assignmentFilterSchema = z.object({
   status: commaList(oneOf('Status', STATUSES)).optional(),

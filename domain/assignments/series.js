@@ -1,5 +1,6 @@
 // Turns one booking into its assignments: one for each date and seat.
 import { fieldProblem } from '../problems.js';
+import { pick } from '../records.js';
 import {
   addDays,
   datesBetween,
@@ -11,10 +12,28 @@ import {
   weekdayOf,
 } from '../time/calendar.js';
 import { formatDate } from '../time/format.js';
+import { changesTime } from './changes.js';
 
 export const MAX_SERIES_DATES = 200;
 export const MAX_SERIES_DAYS = 366;
 export const MAX_BOOKING_ASSIGNMENTS = 600;
+
+/** What may differ between the seats of a team. */
+export const SEAT_FIELDS = [
+  'seatLabel',
+  'serviceType',
+  'languagePair',
+  'requiredCredentialType',
+  'requiredCredentials',
+  'billRate',
+  'payRate',
+];
+
+const inOrder = (times, date) => {
+  if (times.end <= times.start)
+    throw fieldProblem({ end: `${formatDate(date)}: End must be after start` });
+  return times;
+};
 
 /** The same local clock times on another date, so a class stays at 10:00 across a clock change. */
 export const timesOnDate = ({ start, end }, date, timeZone) => {
@@ -25,9 +44,24 @@ export const timesOnDate = ({ start, end }, date, timeZone) => {
   };
   const skipped = ['start', 'end'].find((field) => !times[field]);
   if (skipped) throw fieldProblem({ [skipped]: `${formatDate(date)}: ${SKIPPED_TIME_MESSAGE}` });
-  if (times.end <= times.start)
-    throw fieldProblem({ end: `${formatDate(date)}: End must be after start` });
-  return times;
+  return inOrder(times, date);
+};
+
+/** What the `changes` to `edited` mean for another seat or date. A time that was not changed stays its own. */
+export const carriedOver = (other, edited, changes, timeZone) => {
+  const shared = Object.fromEntries(
+    Object.entries(changes).filter(
+      ([name]) => other.seat === edited.seat || !SEAT_FIELDS.includes(name),
+    ),
+  );
+  if (!changesTime(changes)) return shared;
+  const times = pick({ ...edited, ...changes }, ['start', 'end']);
+  const dayOf = ({ start }) => localDate(start, timeZone);
+  const date = addDays(dayOf(other), daysBetween(dayOf(edited), dayOf(times)));
+  const theirs = date === dayOf(times) ? times : timesOnDate(times, date, timeZone);
+  const moved = pick(theirs, Object.keys(changes));
+  inOrder({ ...other, ...moved }, date);
+  return { ...shared, ...moved };
 };
 
 export const seriesDates = (firstDate, { weekdays, until, skipDates }) => {

@@ -28,7 +28,14 @@ const OFFER = [
   'seriesId',
 ];
 
-const CANCELLED = [...OFFER, 'providerId', 'cancelledAt', 'cancellationBillable', 'invoiced'];
+const CANCELLED = [
+  ...OFFER,
+  'providerId',
+  'cancelledAt',
+  'cancellationBillable',
+  'billingTerms',
+  'invoiced',
+];
 
 const HOLDER = [
   ...CANCELLED,
@@ -45,6 +52,7 @@ const HOLDER = [
   'checkInAt',
   'checkOutAt',
   'noShow',
+  'duringTimeOff',
   'awaitingAcknowledgement',
   'correctionRequest',
 ];

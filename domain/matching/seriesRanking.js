@@ -1,6 +1,7 @@
 // Ranking for a whole series: whoever can take the most dates comes first.
 import { availabilityFor, availabilityWithin } from '../availability/expand.js';
-import { isEligible } from './eligibility.js';
+import { toInstant } from '../time/instants.js';
+import { isEligible, joinObjections, objectionsTo } from './eligibility.js';
 import { fitFor } from './fit.js';
 import { compareFits } from './ranking.js';
 
@@ -32,4 +33,22 @@ export const rankForSeries = (providers, dates, continuity) => {
     .filter(({ datesFree }) => datesFree > 0)
     .map(({ provider, datesFree }) => Object.assign(fit(provider), { datesFree }))
     .sort((a, b) => b.datesFree - a.datesFree || compare(a, b));
+};
+
+const MISSED_DATES_SHOWN = 3;
+
+/** Returns a function that says why a provider cannot take the first few dates that they miss. */
+export const missedDatesOf = (dates) => {
+  const takeable = takeableDates(dates);
+  return (provider) => {
+    const free = new Set(takeable(provider));
+    return dates
+      .filter((needs) => !free.has(needs))
+      .slice(0, MISSED_DATES_SHOWN)
+      .map((needs) => ({
+        assignmentId: needs.id,
+        start: toInstant(needs.start),
+        reason: joinObjections(objectionsTo(provider, needs)) || 'Marked unavailable',
+      }));
+  };
 };

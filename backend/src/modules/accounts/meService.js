@@ -8,8 +8,9 @@ import { ownProfile, saveProvider } from '../providers/providerService.js';
 import { presentAgency, presentUser } from './membershipService.js';
 
 export const describeMe = async (ctx) => {
-  if (!ctx.user) return { user: null, agency: null, profile: null };
+  if (!ctx.user) return { user: null, agency: null, profile: null, now: ctx.now };
   return {
+    now: ctx.now,
     user: presentUser(ctx.user),
     agency: presentAgency(ctx.agency),
     profile: isAdmin(ctx) ? null : await ownProfile(ctx),

@@ -95,6 +95,7 @@ export const listAttention = async (ctx, page) => {
       where.or([
         where('start', '<=', ctx.now),
         where('atRiskReason', 'is not', null),
+        where('duringTimeOff', '=', true),
         where('awaitingAcknowledgement', '=', true),
       ]),
     )

@@ -8,6 +8,7 @@ import {
   cancelSchema,
   checkOutSchema,
   seatSchema,
+  timeCorrectionSchema,
   versionSchema,
   workedTimesSchema,
 } from '#domain/assignments/schemas.js';
@@ -127,7 +128,7 @@ export const routes = [
     ADMINS,
     'Set the times worked, which completes the job',
     setWorkedTimes,
-    workedTimesSchema,
+    timeCorrectionSchema,
   ),
   jobAction(
     'decline-correction',

@@ -91,6 +91,9 @@ export const createAssignments = async (ctx, inputs) => {
 
 /** Books a job with all its dates and seats, and returns the first assignment's id. */
 export const bookJob = async (ctx, booking, place) => {
+  booking.extraSeats?.forEach(({ languagePair }, index) =>
+    resolveLanguagePair(languagePair, ctx.agency, `extraSeats.${index}.languagePair`),
+  );
   const [firstId] = await createAssignments(
     ctx,
     expandBooking({ ...booking, ...place }, ctx.agency.timeZone, newId),

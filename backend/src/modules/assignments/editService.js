@@ -6,8 +6,8 @@ import {
   NO_HOLD_FLAGS,
 } from '#domain/assignments/changes.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
-import { assignmentFields, SEAT_FIELDS, withJobTimeChecks } from '#domain/assignments/schemas.js';
-import { timesOnDate } from '#domain/assignments/series.js';
+import { assignmentFields, withJobTimeChecks } from '#domain/assignments/schemas.js';
+import { carriedOver } from '#domain/assignments/series.js';
 import {
   allows,
   isBooked,
@@ -15,18 +15,17 @@ import {
   statusAfter,
   wrongStatus,
 } from '#domain/assignments/states.js';
+import { isLateCancellation } from '#domain/billing/terms.js';
 import { parseFields } from '#domain/fields.js';
 import { describeClash, findClash } from '#domain/matching/eligibility.js';
 import { differences, groupBy, pick } from '#domain/records.js';
-import { addDays, daysBetween, localDate } from '#domain/time/calendar.js';
 import { rangeOf } from '#domain/time/instants.js';
-import { lockPerson } from '../../runtime/createRuntime.js';
 import { clientsNamed } from './clientQueries.js';
 import { recheckJobs } from '../matching/recheckService.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
-import { reissueOffers } from '../offers/offerService.js';
+import { reissueOffers, tellProviders } from '../offers/offerService.js';
 import { withdrawPendingOffers } from '../offers/offerStore.js';
-import { candidatesById, spanOf } from '../providers/roster.js';
+import { candidatesById, holdPerson, spanOf } from '../providers/roster.js';
 import { changeAssignment, findAssignment, othersInScope } from './assignmentStore.js';
 import { derivedColumns, locateJob } from './bookingService.js';
 
@@ -42,23 +41,6 @@ export const locateEdit = async (ctx, id, edit) => {
   return { address, ...(await locateJob(ctx, { address, ...pin })) };
 };
 
-/** What an edit of `edited` means for another assignment in its scope. */
-const carriedOver = (other, edited, changes, timeZone) => {
-  const shared = Object.fromEntries(
-    Object.entries(changes).filter(
-      ([name]) => other.seat === edited.seat || !SEAT_FIELDS.includes(name),
-    ),
-  );
-  if (!changesTime(changes)) return shared;
-  const times = { ...pick(edited, ['start', 'end']), ...pick(changes, ['start', 'end']) };
-  if (other.start === edited.start) return { ...shared, ...times };
-  const moved = daysBetween(localDate(edited.start, timeZone), localDate(times.start, timeZone));
-  return {
-    ...shared,
-    ...timesOnDate(times, addDays(localDate(other.start, timeZone), moved), timeZone),
-  };
-};
-
 const applyEdit = async (ctx, job, wanted) => {
   const typed = differences(job, wanted);
   if (!Object.keys(typed).length) return null;
@@ -68,12 +50,13 @@ const applyEdit = async (ctx, job, wanted) => {
     ...typed,
     ...derivedColumns(edited, clientFor(edited.clientName), ctx.agency),
   });
+  if (!Object.keys(changes).length) return null;
   const consequences = {
     editCount: job.editCount + 1,
     ...(changesTerms(changes) && { version: job.version + 1 }),
     ...(isBooked(job) && needsAcknowledging(changes) && { awaitingAcknowledgement: true }),
   };
-  const fields = Object.keys(typed).filter((name) => name in assignmentFields.shape);
+  const fields = Object.keys(changes).filter((name) => name in assignmentFields.shape);
   const details = { fields, ...(changesTime(changes) && { was: pick(job, ['start', 'end']) }) };
   return {
     job: await changeAssignment(
@@ -86,42 +69,40 @@ const applyEdit = async (ctx, job, wanted) => {
   };
 };
 
-// Judged after every date has moved, so that a series can shift onto its own old times.
-const refuseClashes = async (ctx, providerId, jobs) => {
-  const { authId } = await ctx.db
-    .selectFrom('users')
-    .select('authId')
-    .where('id', '=', providerId)
-    .executeTakeFirstOrThrow();
-  await lockPerson(ctx.db, authId);
-  const [holder] = await candidatesById(ctx, [providerId], spanOf(jobs));
-  for (const job of jobs) {
-    const clash = findClash(holder, { id: job.id, ...rangeOf(job) });
-    if (clash) {
-      const message = `${holder.name} holds this job, and the new time clashes. ${describeClash(clash, ctx.agency.timeZone)}`;
-      throw dispatchProblem('overlapping_assignment', { message, fields: { start: message } });
-    }
-  }
-};
+const clashOf = (holder, job) => findClash(holder, { id: job.id, ...rangeOf(job) });
 
-const clashesElsewhere = async (ctx, providerId, jobs) => {
-  const [holder] = await candidatesById(ctx, [providerId], spanOf(jobs), { ownView: true });
-  return jobs.some((job) => findClash(holder, { id: job.id, ...rangeOf(job) }));
+// Judged after every date has moved, so that a series can shift onto its own old times.
+const checkAndTellHolder = async (ctx, providerId, jobs, moved) => {
+  const span = spanOf(jobs);
+  const [holder] = await candidatesById(ctx, [providerId], span);
+  const clash = moved.map((job) => clashOf(holder, job)).find(Boolean);
+  if (clash) {
+    const message = `${holder.name} holds this job, and the new time clashes. ${describeClash(clash, ctx.agency.timeZone)}`;
+    throw dispatchProblem('overlapping_assignment', { message, fields: { start: message } });
+  }
+  const everywhere = await holdPerson(ctx, holder, span);
+  const clashesElsewhere = moved.some((job) => clashOf(everywhere, job));
+  await notifyAboutJobs(
+    ctx,
+    [providerId],
+    clashesElsewhere ? 'changed-with-clash' : 'changed',
+    jobs,
+  );
 };
 
 const followUp = async (ctx, edits) => {
   const jobsWhere = (test) =>
     edits.filter(({ job, changes }) => test(job, changes)).map(({ job }) => job);
+  const moved = new Set(jobsWhere((_job, changes) => changesTime(changes)));
   for (const [providerId, jobs] of groupBy(
     jobsWhere((job, changes) => isBooked(job) && needsAcknowledging(changes)),
     'providerId',
   )) {
-    await refuseClashes(ctx, providerId, jobs);
-    await notifyAboutJobs(
+    await checkAndTellHolder(
       ctx,
-      [providerId],
-      (await clashesElsewhere(ctx, providerId, jobs)) ? 'changed-with-clash' : 'changed',
+      providerId,
       jobs,
+      jobs.filter((job) => moved.has(job)),
     );
   }
   await reissueOffers(
@@ -151,7 +132,7 @@ export const editAssignment = async (
   await followUp(ctx, edits.filter(Boolean));
 };
 
-export const cancelAssignment = async (ctx, id, { reason = null, billable = false, ...scope }) => {
+export const cancelAssignment = async (ctx, id, { reason = null, billable: chosen, ...scope }) => {
   const first = await findAssignment(ctx, id);
   const jobs = [
     first,
@@ -160,6 +141,7 @@ export const cancelAssignment = async (ctx, id, { reason = null, billable = fals
   const toTell = [];
   for (const job of jobs) {
     const status = statusAfter(job, 'cancel');
+    const billable = chosen ?? isLateCancellation(job, ctx.now);
     const withdrawn = await withdrawPendingOffers(ctx, job, 'cancelled');
     // The holder stays on the record, since a late cancellation can be paid.
     const changes = {
@@ -181,6 +163,5 @@ export const cancelAssignment = async (ctx, id, { reason = null, billable = fals
         .map(({ providerId }) => ({ ...job, providerId })),
     );
   }
-  for (const [providerId, theirs] of groupBy(toTell, 'providerId'))
-    await notifyAboutJobs(ctx, [providerId], 'cancelled', theirs);
+  await tellProviders(ctx, 'cancelled', toTell);
 };

@@ -113,6 +113,7 @@ export const setWorkedTimes = async (ctx, id, times) => {
     status: statusAfter(job, 'setTimes'),
     checkInAt: times.checkInAt,
     checkOutAt: times.checkOutAt,
+    noShow: times.noShow ?? job.noShow,
     correctionRequest: null,
     awaitingAcknowledgement: false,
   };

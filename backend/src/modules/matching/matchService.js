@@ -4,7 +4,7 @@ import { searchKey } from '#domain/fields.js';
 import { fitFor } from '#domain/matching/fit.js';
 import { describeMatch } from '#domain/matching/matchSheet.js';
 import { byNearestMiss, isSafeToSuggest, rankEligible } from '#domain/matching/ranking.js';
-import { rankForSeries } from '#domain/matching/seriesRanking.js';
+import { missedDatesOf, rankForSeries } from '#domain/matching/seriesRanking.js';
 import { indexBy } from '#domain/records.js';
 import { sliceOf } from '../../db/rows.js';
 import { findAssignment, thisAndLaterDates } from '../assignments/assignmentStore.js';
@@ -28,7 +28,7 @@ const rank = async (ctx, jobs, search) => {
     dates.length > 1
       ? rankForSeries(providers, dates, continuity)
       : rankEligible(providers, dates[0], continuity);
-  return { providers, needs: dates[0], continuity, fits };
+  return { providers, needs: dates[0], missedDates: missedDatesOf(dates), continuity, fits };
 };
 
 /** The best providers who are not marked unavailable, and have not been asked about this job already. */
@@ -41,14 +41,14 @@ export const suggestProviders = async (ctx, jobs, count) => {
   return fits
     .filter((fit) => (fit.datesFree || isSafeToSuggest(fit)) && isNew(fit.provider))
     .slice(0, count)
-    .map(({ provider }) => provider.id);
+    .map(({ provider }) => provider);
 };
 
 export const listMatches = async (ctx, id, { search, dates, ...page }) => {
   const job = await findAssignment(ctx, id);
   const later = dates === 'later' ? await offerableDates(ctx, job) : [];
   const jobs = later.length ? later : [job];
-  const { providers, needs, continuity, fits } = await rank(ctx, jobs, search);
+  const { providers, needs, missedDates, continuity, fits } = await rank(ctx, jobs, search);
 
   const ranked = new Map(fits.map((fit) => [fit.provider, fit]));
   const others = providers.filter((provider) => !ranked.has(provider));
@@ -67,6 +67,7 @@ export const listMatches = async (ctx, id, { search, dates, ...page }) => {
     ...(jobs.length > 1 && {
       eligible: ranked.has(provider),
       datesFree: ranked.get(provider)?.datesFree ?? 0,
+      missedDates: ranked.has(provider) ? missedDates(provider) : [],
     }),
   });
   return {

@@ -4,18 +4,18 @@ import { activeAdminIds } from '../accounts/membershipService.js';
 import { changeAssignment, findAssignment } from '../assignments/assignmentStore.js';
 import { suggestProviders } from '../matching/matchService.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
-import { offerTo } from './offerService.js';
-import { expireLapsedOffers, pendingOffersOf } from './offerStore.js';
+import { sendOffers } from './offerService.js';
+import { findSettled, pendingOffersOf } from './offerStore.js';
 
 /** Expires what has lapsed and, with auto-offer on, asks the next in line or tells the admins that nobody is left. */
 export const advanceOffers = async (ctx, id) => {
-  const job = await expireLapsedOffers(ctx, await findAssignment(ctx, id));
+  const job = await findSettled(ctx, id);
   if (!job.autoOffer) return;
   const pendingCount = (await pendingOffersOf(ctx, job)).length;
   const places = job.autoOffer.atOnce - pendingCount;
   const started = hasStarted(job, ctx.now);
   const next = places > 0 && !started ? await suggestProviders(ctx, [job], places) : [];
-  if (next.length) await offerTo(ctx, id, next, { automatic: true });
+  if (next.length) await sendOffers(ctx, job, next, { automatic: true });
   else if (!pendingCount) {
     await changeAssignment(
       ctx,
@@ -54,13 +54,15 @@ export const sweepOffers = async (runtime) => {
     .select(['assignmentId as id', 'agencyId'])
     .where('status', '=', 'pending')
     .where('expiresAt', '<=', clock.now());
-  const stalled = db
+  const running = db
     .selectFrom('assignments')
     .select(['id', 'agencyId'])
-    .where('autoOffer', 'is not', null)
-    .where('status', '=', 'open');
-  for (const { id, agencyId } of await lapsed.union(stalled).execute()) {
-    await runtime.write({ agency: { id: agencyId } }, (ctx) => advanceOffers(ctx, id));
+    .where('autoOffer', 'is not', null);
+  for (const { id, agencyId } of await lapsed.union(running).execute()) {
+    // One job's failure must not hold up those behind it at every sweep.
+    await runtime
+      .write({ agency: { id: agencyId } }, (ctx) => advanceOffers(ctx, id))
+      .catch((error) => runtime.logger.error({ err: error }, 'offers could not be advanced'));
     // SQLite answers at once, so a long sweep would otherwise hold up every request.
     await new Promise(setImmediate);
   }

@@ -12,7 +12,6 @@ import {
   withoutPrivateObjections,
 } from '#domain/matching/eligibility.js';
 import { Problem } from '#domain/problems.js';
-import { lockPerson } from '../../runtime/createRuntime.js';
 import {
   changeAssignment,
   findAssignment,
@@ -21,6 +20,8 @@ import {
 import { findOwnAssignment, ownOffers } from '../assignments/assignmentViews.js';
 import { loadNeeds } from '../matching/matchQueries.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
+import { holdPerson } from '../providers/roster.js';
+import { advanceOffers } from './autoOfferService.js';
 import { findCandidates, notEligible } from './offerService.js';
 import {
   endOffer,
@@ -46,9 +47,8 @@ export const acceptOffer = async (ctx, id, { version }) => {
   if (isHeldBy(job, ctx.user.id)) return;
   checkAcceptable(job, offer, version, ctx.now);
 
-  // The person may be accepting at another agency in this same moment.
-  await lockPerson(ctx.db, ctx.user.authId);
-  const [provider] = await findCandidates(ctx, [ctx.user.id], [job], { ownView: true });
+  const [member] = await findCandidates(ctx, [ctx.user.id], [job]);
+  const provider = await holdPerson(ctx, member, job);
   const [needs] = await loadNeeds(ctx, [job]);
   const clash = findClash(provider, needs);
   if (clash)
@@ -96,6 +96,7 @@ export const declineOffer = async (ctx, id, { reason = null, dates }) => {
       { status: 'declined', declineReason: reason },
       { reason, quietly: job !== first },
     );
+    await advanceOffers(ctx, job.id);
   }
 };
 
@@ -108,11 +109,10 @@ export const reassign = async (ctx, id, { providerId }) => {
   if (!isEligible(provider, needs)) throw notEligible(provider, needs);
 
   // The agency may not see the person's other work, so a clash with it goes to them to settle.
-  await lockPerson(ctx.db, provider.authId);
-  const [everywhere] = await findCandidates(ctx, [providerId], [job], { ownView: true });
-  const clashes = Boolean(findClash(everywhere, needs));
+  const clashes = Boolean(findClash(await holdPerson(ctx, provider, job), needs));
 
   await releaseAcceptedOffer(ctx, job, 'reassigned');
+  await withdrawPendingOffers(ctx, job, 'assigned', providerId);
   await withdrawPendingOffers(ctx, job, 'taken');
   await insertOffers(ctx, job, [providerId], {
     status: 'accepted',

@@ -29,9 +29,15 @@ const conflictsOf = async (ctx, jobs) => {
   );
 };
 
-/** With `current`: those pending, and those lately lost, which stay on screen to say why. */
+/** With `current`: those pending, and those lately lost and not replaced, which stay on screen to say why. */
 export const listOwnOffers = async (ctx, { current, ...page }) => {
   const { db, user, now } = ctx;
+  const laterOffer = ({ selectFrom }) =>
+    selectFrom('offers as later')
+      .select('later.id')
+      .whereRef('later.assignmentId', '=', 'offers.assignmentId')
+      .whereRef('later.providerId', '=', 'offers.providerId')
+      .whereRef('later.id', '>', 'offers.id');
   const offers = db
     .selectFrom('offers')
     .selectAll()
@@ -43,6 +49,7 @@ export const listOwnOffers = async (ctx, { current, ...page }) => {
           where.and([
             where('status', 'in', ['withdrawn', 'expired']),
             where('closedAt', '>', addHours(now, -RECENTLY_CLOSED_HOURS)),
+            where.not(where.exists(laterOffer)),
           ]),
         ]),
       ),

@@ -17,8 +17,8 @@ import { listOffersOfJob, listOwnOffers, markOffersSeen } from './offerLists.js'
 import { offerSeriesTo, offerTo, offerToBest, withdrawOffer } from './offerService.js';
 
 // Auto-offer moves on at once, without waiting for the sweep.
-const thenAdvance = (close) => async (ctx, id, body) => {
-  await close(ctx, id, body);
+const withdrawAndAdvance = async (ctx, id, body) => {
+  await withdrawOffer(ctx, id, body);
   await advanceOffers(ctx, id);
 };
 
@@ -68,7 +68,7 @@ export const routes = [
     'withdraw-offer',
     ADMINS,
     "Withdraw one provider's pending offer",
-    thenAdvance(withdrawOffer),
+    withdrawAndAdvance,
     reassignSchema,
   ),
   jobAction(
@@ -92,7 +92,7 @@ export const routes = [
     'decline',
     PROVIDERS,
     'Decline an offer, or with dates=later the rest of its series too',
-    thenAdvance(declineOffer),
+    declineOffer,
     declineSchema,
   ),
 ];

@@ -9,8 +9,9 @@ import { dispatchProblem } from '#domain/assignments/problems.js';
 import { statusAfter } from '#domain/assignments/states.js';
 import { isEligible, joinObjections, objectionsTo } from '#domain/matching/eligibility.js';
 import { takeableDates } from '#domain/matching/seriesRanking.js';
-import { found, problem } from '#domain/problems.js';
+import { found, Problem, problem } from '#domain/problems.js';
 import { groupBy } from '#domain/records.js';
+import { formatInstant } from '#domain/time/format.js';
 import { changeAssignment, findAssignment } from '../assignments/assignmentStore.js';
 import { loadNeeds } from '../matching/matchQueries.js';
 import { offerableDates, suggestProviders } from '../matching/matchService.js';
@@ -19,13 +20,14 @@ import { candidatesById, spanOf } from '../providers/roster.js';
 import {
   endOffer,
   expireLapsedOffers,
+  findSettled,
   insertOffers,
   pendingOffersOf,
   withdrawPendingOffers,
 } from './offerStore.js';
 
-export const findCandidates = async (ctx, providerIds, jobs, options) => {
-  const providers = await candidatesById(ctx, providerIds, spanOf(jobs), options);
+export const findCandidates = async (ctx, providerIds, jobs) => {
+  const providers = await candidatesById(ctx, providerIds, spanOf(jobs));
   if (providers.length < providerIds.length)
     throw problem('not_found', { message: 'That provider was not found.' });
   return providers;
@@ -57,20 +59,25 @@ const writeOffers = async (ctx, job, providers, { automatic } = {}) => {
   return fresh.map(({ id }) => ({ ...job, providerId: id }));
 };
 
-const pushOffers = async (ctx, sent) => {
-  for (const [providerId, jobs] of groupBy(sent, 'providerId'))
-    await notifyAboutJobs(ctx, [providerId], 'offer', jobs);
+/** One notification for each provider among `jobs`, which are `{...job, providerId}`. */
+export const tellProviders = async (ctx, kind, jobs) => {
+  for (const [providerId, theirs] of groupBy(jobs, 'providerId'))
+    await notifyAboutJobs(ctx, [providerId], kind, theirs);
 };
 
+/** Offers a job to providers who are known to be eligible. */
+export const sendOffers = async (ctx, job, providers, options) =>
+  tellProviders(ctx, 'offer', await writeOffers(ctx, job, providers, options));
+
 /** Offers a job to all of `providerIds`, or to none if one is not eligible. */
-export const offerTo = async (ctx, id, providerIds, options) => {
-  const job = await expireLapsedOffers(ctx, await findAssignment(ctx, id));
+export const offerTo = async (ctx, id, providerIds) => {
+  const job = await findSettled(ctx, id);
   checkOfferable(job, providerIds.length, ctx.now);
   const providers = await findCandidates(ctx, providerIds, [job]);
   const [needs] = await loadNeeds(ctx, [job]);
   const refused = providers.find((provider) => !isEligible(provider, needs));
   if (refused) throw notEligible(refused, needs);
-  await pushOffers(ctx, await writeOffers(ctx, job, providers, options));
+  await sendOffers(ctx, job, providers);
 };
 
 const findOfferableDates = async (ctx, id) => {
@@ -82,10 +89,15 @@ const findOfferableDates = async (ctx, id) => {
   return jobs;
 };
 
-/** Offers each provider every unfilled date, from this one on, that they can take. */
-export const offerSeriesTo = async (ctx, id, providerIds) => {
-  const jobs = await findOfferableDates(ctx, id);
-  const providers = await findCandidates(ctx, providerIds, jobs);
+const naming =
+  (job, { timeZone }) =>
+  (error) => {
+    if (error instanceof Problem)
+      error.message = `${formatInstant(job.start, timeZone)}: ${error.message}`;
+    throw error;
+  };
+
+const sendSeriesOffers = async (ctx, jobs, providers) => {
   const dates = await loadNeeds(ctx, jobs);
   const takeable = takeableDates(dates);
   const datesOf = new Map(providers.map((provider) => [provider, new Set(takeable(provider))]));
@@ -96,29 +108,31 @@ export const offerSeriesTo = async (ctx, id, providerIds) => {
     });
 
   const sent = [];
-  for (const [index, job] of jobs.entries())
-    sent.push(
-      ...(await writeOffers(
-        ctx,
-        job,
-        providers.filter((provider) => datesOf.get(provider).has(dates[index])),
-      )),
-    );
-  await pushOffers(ctx, sent);
+  for (const [index, job] of jobs.entries()) {
+    const takers = providers.filter((provider) => datesOf.get(provider).has(dates[index]));
+    sent.push(...(await writeOffers(ctx, job, takers).catch(naming(job, ctx.agency))));
+  }
+  await tellProviders(ctx, 'offer', sent);
+};
+
+/** Offers each provider every unfilled date, from this one on, that they can take. */
+export const offerSeriesTo = async (ctx, id, providerIds) => {
+  const jobs = await findOfferableDates(ctx, id);
+  await sendSeriesOffers(ctx, jobs, await findCandidates(ctx, providerIds, jobs));
 };
 
 /** Fills the job's free offer places with the best providers who have not been asked. */
 export const offerToBest = async (ctx, id, { dates }) => {
-  const jobs =
-    dates === 'later'
-      ? await findOfferableDates(ctx, id)
-      : [await expireLapsedOffers(ctx, await findAssignment(ctx, id))];
-  const pendingCount = (await pendingOffersOf(ctx, jobs[0])).length;
-  checkOfferable(jobs[0], pendingCount + 1, ctx.now);
-  const providerIds = await suggestProviders(ctx, jobs, MAX_PENDING_OFFERS - pendingCount);
-  if (!providerIds.length) throw dispatchProblem('nobody_to_offer');
-  await (dates === 'later' ? offerSeriesTo : offerTo)(ctx, id, providerIds);
-  return { offered: providerIds.length };
+  const jobs = dates === 'later' ? await findOfferableDates(ctx, id) : [await findSettled(ctx, id)];
+  let mostPending = 0;
+  for (const job of jobs)
+    mostPending = Math.max(mostPending, (await pendingOffersOf(ctx, job)).length);
+  checkOfferable(jobs[0], mostPending + 1, ctx.now);
+  const providers = await suggestProviders(ctx, jobs, MAX_PENDING_OFFERS - mostPending);
+  if (!providers.length) throw dispatchProblem('nobody_to_offer');
+  if (jobs.length > 1) await sendSeriesOffers(ctx, jobs, providers);
+  else await sendOffers(ctx, jobs[0], providers);
+  return { offered: providers.length };
 };
 
 export const withdrawOffer = async (ctx, id, { providerId }) => {
@@ -133,6 +147,7 @@ export const withdrawOffer = async (ctx, id, { providerId }) => {
 /** After a change of terms: withdraws the pending offers, and sends new ones to those still eligible. */
 export const reissueOffers = async (ctx, jobs) => {
   const sent = [];
+  const dropped = [];
   for (const edited of jobs) {
     const job = await expireLapsedOffers(ctx, edited);
     const withdrawn = await withdrawPendingOffers(ctx, job, 'changed');
@@ -146,6 +161,8 @@ export const reissueOffers = async (ctx, jobs) => {
           job,
         );
     const eligible = asked.filter((provider) => isEligible(provider, needs));
+    for (const { providerId } of withdrawn)
+      if (!eligible.some(({ id }) => id === providerId)) dropped.push({ ...job, providerId });
     if (eligible.length) sent.push(...(await writeOffers(ctx, job, eligible, { automatic: true })));
     else
       await changeAssignment(
@@ -155,5 +172,6 @@ export const reissueOffers = async (ctx, jobs) => {
         { action: 'reopened', automatic: true },
       );
   }
-  await pushOffers(ctx, sent);
+  await tellProviders(ctx, 'offer', sent);
+  await tellProviders(ctx, 'offer-withdrawn', dropped);
 };

@@ -2,7 +2,7 @@
 import { statusAfter } from '#domain/assignments/states.js';
 import { newId } from '../../db/rows.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
-import { changeAssignment } from '../assignments/assignmentStore.js';
+import { changeAssignment, findAssignment } from '../assignments/assignmentStore.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 
 export const offersOf = ({ db }, job) =>
@@ -35,10 +35,11 @@ const closeOffers = (ctx, fields) =>
 export const markAccepted = (ctx, offer) =>
   closeOffers(ctx, { status: 'accepted' }).where('id', '=', offer.id).execute();
 
-const withdraw = (status) => (ctx, job, withdrawnReason) =>
+const withdraw = (status) => (ctx, job, withdrawnReason, onlyProviderId) =>
   closeOffers(ctx, { status: 'withdrawn', withdrawnReason })
     .where('assignmentId', '=', job.id)
     .where('status', '=', status)
+    .$if(Boolean(onlyProviderId), (offers) => offers.where('providerId', '=', onlyProviderId))
     .execute();
 
 /** Both leave the job's own status to the caller, and return the offers that they closed. */
@@ -77,3 +78,6 @@ export const expireLapsedOffers = async (ctx, job) => {
   }
   return current;
 };
+
+export const findSettled = async (ctx, id) =>
+  expireLapsedOffers(ctx, await findAssignment(ctx, id));

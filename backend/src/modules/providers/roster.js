@@ -3,6 +3,7 @@
 import { LRUCache } from 'lru-cache';
 import { addHours } from '#domain/time/instants.js';
 import { inChunks, whereIn } from '../../db/rows.js';
+import { lockPerson } from '../../runtime/createRuntime.js';
 import { providerRows, withMatchFacts, withWorkElsewhere } from './providerQueries.js';
 
 // A job's fit looks at its whole week.
@@ -95,6 +96,16 @@ export const candidatesFor = async (ctx, span) => {
   const { providers, since } = await currentRoster(ctx);
   const complete = window.start >= since ? providers : await withMatchFacts(ctx, providers, window);
   return withWorkElsewhere(ctx, complete, window, sharesBusyTimes);
+};
+
+/**
+ * A provider of `candidatesById` as they see themselves, with all their other agencies' work. Holds
+ * the person until the transaction ends, since they may be accepting elsewhere in this same moment.
+ */
+export const holdPerson = async (ctx, provider, span) => {
+  await lockPerson(ctx.db, provider.authId);
+  const here = { ...provider, bookings: provider.bookings.filter(({ id }) => id) };
+  return (await withWorkElsewhere(ctx, [here], widened(span), () => true))[0];
 };
 
 /** The named providers, fresh from the database. With `ownView`, all their other agencies' work counts. */
