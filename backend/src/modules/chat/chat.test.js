@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createOutbox } from '#domain/chat/outbox.js';
 import { threadOf } from '../../../testing/billing.js';
 import {
+  at,
   bookedJob,
   newAgency,
   newJob,
@@ -110,6 +111,30 @@ test('a message names a job only if its sender may see it, and carries nothing b
   const { items } = await provider.get(`/threads/${threadId}/messages`);
   expect(items.map(({ assignmentId }) => assignmentId)).toEqual([unseen.id, own.id]);
   expect(JSON.stringify(items)).not.toContain(unseen.title);
+});
+
+test("an admin sees the provider's state now and their next job", async () => {
+  const hours = { weekday: 1, startTime: '08:00', endTime: '17:00', kind: 'available' };
+  await provider.post('/availability', hours);
+  await provider.post('/availability', {
+    ...hours,
+    startTime: '17:00',
+    endTime: '00:00',
+    kind: 'unavailable',
+  });
+  const today = await bookedJob(admin, provider, {
+    start: at('01-11 09:00'),
+    end: at('01-11 10:00'),
+  });
+  const later = await bookedJob(admin, provider);
+  const standingAt = async (time) => {
+    server.clock.set(at(`01-11 ${time}`));
+    const { standing, currentJob, nextJob } = await admin.get(`/threads/${threadId}/standing`);
+    return [standing, currentJob?.id, nextJob.id];
+  };
+  expect(await standingAt('08:59')).toEqual(['free', undefined, today.id]);
+  expect(await standingAt('09:00')).toEqual(['working', today.id, later.id]);
+  expect(await standingAt('17:00')).toEqual(['off', undefined, later.id]);
 });
 
 test('a refused message is failed and holds nothing back; an unsent one holds back its thread', async () => {

@@ -6,8 +6,9 @@ import {
 } from '#domain/chat/schemas.js';
 import { pageQuery } from '#domain/fields.js';
 import { pick } from '#domain/records.js';
-import { MEMBERS } from '../../middleware/authenticate.js';
+import { ADMINS, MEMBERS } from '../../middleware/authenticate.js';
 import { listMessages, sendMessage } from './messageService.js';
+import { describeStanding } from './standingService.js';
 import {
   countUnread,
   joinThreadRooms,
@@ -39,6 +40,13 @@ export const routes = [
     summary: 'One thread',
     access: MEMBERS,
     handle: (ctx, { params }) => showThread(ctx, params.id),
+  },
+  {
+    method: 'get',
+    path: '/threads/:id/standing',
+    summary: "Whether the thread's provider is working, free or off now, and their next job",
+    access: ADMINS,
+    handle: (ctx, { params }) => describeStanding(ctx, params.id),
   },
   {
     method: 'get',

@@ -5,7 +5,8 @@ import { withFlag } from '#domain/billing/timeFlags.js';
 import { totalOf } from '#domain/money/amounts.js';
 import { found } from '#domain/problems.js';
 import { pick, unique } from '#domain/records.js';
-import { insertAll, newId, pageOf } from '../../db/rows.js';
+import { bulkInsert } from '../../db/bulkInsert.js';
+import { newId, pageOf } from '../../db/rows.js';
 import { markJobs } from '../billing/chargeableJobs.js';
 import { nextNumber } from '../billing/documentNumbers.js';
 import { agencyParty, termsOf } from '../billing/termsService.js';
@@ -83,7 +84,7 @@ export const createBill = async (ctx, { leaveOutIds, expectedTotal, reference, .
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await insertAll(
+  await bulkInsert(
     ctx.db,
     'clientBillLines',
     lines.map((line, position) => ({ ...line, clientBillId: bill.id, position })),
