@@ -79,7 +79,7 @@ export const invoiceDocument = (invoice) => {
 export const formatPeriod = ({ periodStart, periodEnd }) =>
   periodStart === periodEnd
     ? formatDate(periodStart)
-    : `${formatDate(periodStart)} – ${formatDate(periodEnd)}`;
+    : `${formatDate(periodStart).replace(` ${periodEnd.slice(0, 4)}`, '')} – ${formatDate(periodEnd)}`;
 
 export const billDocument = (bill) =>
   moneyDocument(bill, {

@@ -45,7 +45,7 @@ export const PAGE_STYLE = html`<style>
   th:last-child, td:last-child { padding-right: 0; }
   th { border-bottom: 1pt solid black; }
   td { border-bottom: 0.5pt solid lightgray; overflow-wrap: anywhere; }
-  .figure { text-align: right; font-variant-numeric: tabular-nums; }
+  .figure { padding-left: 6pt; text-align: right; font-variant-numeric: tabular-nums; }
   .figure, .unbroken { white-space: nowrap; }
   .total { break-before: avoid; }
   .total td { padding-top: 8pt; border-top: 1pt solid black; border-bottom: 0; font-size: 12pt; font-weight: bold; }
@@ -53,7 +53,7 @@ export const PAGE_STYLE = html`<style>
     body { max-width: 210mm; margin: 0 auto; padding: min(5vw, 15mm); }
   }
   @media screen and (max-width: 480px) {
-    th, td { padding-right: 5pt; font-size: 8pt; }
+    th, td, .figure { padding-inline: 0 5pt; font-size: 8pt; }
     .unbroken { white-space: normal; }
   }
 </style>`;

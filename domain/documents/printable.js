@@ -40,8 +40,7 @@ export const table = (columns, rows, total) => {
       ${
         total &&
         html`<tr class="total">
-          <td class="figure" colspan="${columns.length - 1}">${total[0]}</td>
-          <td class="figure">${total[1]}</td>
+          <td class="figure" colspan="${columns.length}">${total[0]}&emsp;${total[1]}</td>
         </tr>`
       }
     </tbody>
