@@ -1,6 +1,6 @@
 // The schedule board. Filters run over the roster in memory; only the page's rows are read.
 import { availabilityWithin } from '#domain/availability/expand.js';
-import { nameKey } from '#domain/fields.js';
+import { meetsNeed, needsFor } from '#domain/credentials/clearance.js';
 import { languageName, resolveLanguages } from '#domain/languages/languages.js';
 import { isEligible, objectionsTo } from '#domain/matching/eligibility.js';
 import { fitFor, warningsOf } from '#domain/matching/fit.js';
@@ -24,13 +24,9 @@ const withRows = async (ctx, providers, period) => {
   return providers.filter((provider) => isOnRoster(provider) || holders.has(provider.id));
 };
 
-const holdsCredential = (type, date) => {
-  const key = nameKey(type);
-  return ({ credentials }) =>
-    credentials.some(
-      ({ typeKey, verifiedAt, expiresOn }) =>
-        typeKey === key && verifiedAt && (!expiresOn || expiresOn >= date),
-    );
+const holdsCredential = (type, agency, date) => {
+  const [need] = needsFor([[type]], agency, { days: [date] });
+  return ({ credentials }) => meetsNeed(credentials, need);
 };
 
 /** The ids of the roster's providers, by their standing during `range`. */
@@ -69,7 +65,7 @@ const chosenProviders = async (ctx, query, period) => {
   const { search, serviceType, language, credentialType, freeFrom, freeTo, rightNow } = query;
   const among = (ids) => (provider) => ids.has(provider.id);
   const filters = [
-    credentialType && holdsCredential(credentialType, period.from),
+    credentialType && holdsCredential(credentialType, ctx.agency, period.from),
     freeFrom && among((await standingsDuring(ctx, rangeOf({ start: freeFrom, end: freeTo }))).free),
     rightNow && among((await standingsDuring(ctx, thisMinute(ctx.now)))[rightNow]),
   ].filter(Boolean);
