@@ -4,6 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import ConfirmDialog from './components/common/ConfirmDialog';
 import Toasts from './components/common/Toasts';
 import RootNavigator from './navigation/RootNavigator';
+import CrashGuard from './screens/common/CrashGuard';
 import { useQuestionStore } from './store/questionStore';
 
 const Question = () => {
@@ -14,7 +15,9 @@ const Question = () => {
 const App = () => (
   <GestureHandlerRootView>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <RootNavigator />
+      <CrashGuard>
+        <RootNavigator />
+      </CrashGuard>
       <Question />
       <Toasts />
     </SafeAreaProvider>

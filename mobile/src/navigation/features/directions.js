@@ -1,1 +1,19 @@
-export default { screens: [], slots: {} };
+import LocationCard from '../../screens/common/directions/LocationCard';
+import DirectionsButton from '../../screens/provider/directions/DirectionsButton';
+import DirectionsScreen from '../../screens/provider/directions/DirectionsScreen';
+
+export default {
+  screens: [
+    {
+      name: 'Directions',
+      path: 'directions/:id',
+      title: 'Directions',
+      component: DirectionsScreen,
+      role: 'provider',
+    },
+  ],
+  slots: {
+    jobActions: [{ component: DirectionsButton, role: 'provider' }],
+    jobPlace: [{ component: LocationCard }],
+  },
+};
