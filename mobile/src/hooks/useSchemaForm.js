@@ -74,5 +74,5 @@ export const useSchemaForm = ({
     return form.handleSubmit(save, () => explain(check(form.getValues()).problem ?? {}))();
   };
 
-  return { ...form, submit, write, failure, shownFields };
+  return { ...form, submit, write, failure, clearFailure: () => setFailure(null), shownFields };
 };

@@ -1,32 +1,34 @@
 // A tinted notice with a stripe. `alert` has it read out when it appears; children are its actions.
+// With `onOpen`, its words can be pressed.
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import theme from '../../utils/theme';
 import Row from './Row';
-import Stack from './Stack';
 import Text from './Text';
+import Touchable from './Touchable';
 
-const Notice = ({ tone = 'info', title, message, alert, style, children }) => {
+const Notice = ({ tone = 'info', title, message, alert, onOpen, style, children }) => {
   const spoken = alert && [title, message].filter(Boolean).join('. ');
   useEffect(() => {
     if (spoken) AccessibilityInfo.announceForAccessibility(spoken);
   }, [spoken]);
 
   const { solid, tint } = theme.tones[tone];
+  const Words = onOpen ? Touchable : View;
   return (
     <Row
       wrap
       role={alert ? 'alert' : undefined}
       style={[styles.notice, { borderLeftColor: solid, backgroundColor: tint }, style]}
     >
-      <Stack gap="xs" style={styles.words}>
+      <Words style={styles.words} {...(onOpen && { onPress: onOpen })}>
         {Boolean(title) && (
           <Text variant="strong" tone={tone}>
             {title}
           </Text>
         )}
         {Boolean(message) && <Text variant="small">{message}</Text>}
-      </Stack>
+      </Words>
       {children}
     </Row>
   );
@@ -38,7 +40,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.row,
     padding: theme.space.sm + theme.space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: theme.space.xs },
 });
 
 export default Notice;
