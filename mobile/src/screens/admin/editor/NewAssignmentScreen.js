@@ -2,7 +2,7 @@
 import { bookingSchema } from '#domain/assignments/schemas.js';
 import Loaded from '../../../components/common/Loaded';
 import { useAssignment, useBookJob } from '../../../hooks/useAssignments';
-import { useClient } from '../../../hooks/useClients';
+import { useRecord } from '../../../hooks/useServerData';
 import { useToday } from '../../../hooks/useNow';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
@@ -34,7 +34,7 @@ const Copy = ({ id, ...props }) => {
 };
 
 const ForClient = ({ id, blank, ...props }) => (
-  <Loaded query={useClient(id)}>
+  <Loaded query={useRecord(`/clients/${id}`, { live: ['client'] })}>
     {(client) => <Booking defaultValues={{ ...blank, ...clientValues(client) }} {...props} />}
   </Loaded>
 );
