@@ -31,6 +31,8 @@ export const problem = defineProblems({
   too_large: [413, 'That is too large.'],
   too_many_requests: [429, 'Too many tries. Wait a while, then try again.'],
   internal_error: [500, 'Something went wrong on the server. Nothing was saved.'],
+  database_unavailable: [503, 'The server cannot reach its database. Try again in a moment.'],
+  storage_full: [507, "The server's storage is full, so nothing was saved. Tell whoever runs it."],
 });
 
 export const fieldProblem = (fields) => {

@@ -1,21 +1,11 @@
 import cors from 'cors';
 import express from 'express';
-import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { problem } from '#domain/problems.js';
 import { mountRoute } from './middleware/mountRoute.js';
 import { replyWithProblem } from './middleware/problems.js';
+import { securityHeaders } from './middleware/securityHeaders.js';
 import { webApp } from './middleware/webApp.js';
-
-const contentSecurityPolicy = {
-  directives: {
-    imgSrc: ["'self'", 'data:', 'blob:'],
-    frameSrc: ["'self'", 'blob:'],
-    connectSrc: ["'self'", 'blob:', 'data:'],
-    // It would blank the page on a plain-HTTP office network.
-    upgradeInsecureRequests: null,
-  },
-};
 
 // Logs the route's pattern, never the address itself, which can hold a code or a name.
 const requestLog = (logger) =>
@@ -32,9 +22,9 @@ export const createApp = (runtime) => {
   app.set('trust proxy', runtime.settings.trustProxy);
   app.set('etag', false);
   if (runtime.logger.isLevelEnabled('info')) app.use(requestLog(runtime.logger));
-  app.use(helmet({ contentSecurityPolicy }));
+  app.use(securityHeaders(runtime.settings));
   // Callers prove themselves with a bearer token, never a cookie, so any origin may ask.
-  app.use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition'] }));
+  app.use(cors({ maxAge: 7200, exposedHeaders: ['Content-Disposition', 'Retry-After'] }));
 
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', webApp());

@@ -29,6 +29,7 @@ export const startTestServer = async ({ now = TEST_NOW, environment, logDestinat
       PORT: String(port),
       SIGN_IN_FIXED_CODE: FIXED_CODE,
       LOG_LEVEL: 'error',
+      BACKUPS_KEPT: '0',
       ...database.environment,
       ...environment,
     });

@@ -6,6 +6,12 @@ import { oneOf, wholeNumber } from '#domain/fields.js';
 /** A fault that an operator can fix, shown as one line without a stack trace. */
 export class StartupError extends Error {}
 
+/** Puts what was being done in front of an error's own words. A refused connection has only a code. */
+export const asStartupError = (doing, error) =>
+  error instanceof StartupError
+    ? error
+    : new StartupError(`${doing}: ${error.message || error.code}`, { cause: error });
+
 const isLoopback = (host) => /^(localhost|::1|127(\.\d+){3})$/.test(host);
 const address = (protocol, example) =>
   z.url({ protocol, error: `must be an address such as ${example}` }).optional();
@@ -29,6 +35,8 @@ const environmentSchema = z
     ROUTING_TILES: z.string().optional(),
     SENTRY_DSN: address(/^https?$/, 'https://key@sentry.example.org/1'),
     TRUST_PROXY: wholeNumber('the number of proxies', 0, 10).default(0),
+    REQUESTS_PER_MINUTE: wholeNumber('the limit', 1, 1_000_000).default(20_000),
+    BACKUPS_KEPT: wholeNumber('the number of daily backups', 0, 365).default(7),
     LOG_LEVEL: oneOf('the level', ['debug', 'info', 'warn', 'error', 'silent']).default('warn'),
     NODE_ENV: z.string().optional(),
   })

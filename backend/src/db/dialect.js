@@ -10,6 +10,19 @@ export const locked = (db, query) => (isPostgres(db) ? query.forNoKeyUpdate() : 
 
 export const isDeadlock = (error) => error.code === DEADLOCK;
 
+export const isFull = ({ code }) => ['SQLITE_FULL', '53100'].includes(code);
+
+// PostgreSQL's classes 08 and 57P are a lost connection and a shutdown; 53300 is no connection free.
+const UNAVAILABLE_CODES =
+  /^(SQLITE_BUSY|08|57P|53300|ECONN|ENOTFOUND|EAI_|EHOST|ENET|EPIPE|ETIMEDOUT)/;
+// pg gives its own connection errors no code.
+const UNAVAILABLE_MESSAGES =
+  /^(Connection terminated|Client has encountered a connection error|timeout exceeded when trying)/;
+
+/** Whether the database could not be reached, so that the same request may work later. */
+export const isUnavailable = ({ code, message }) =>
+  UNAVAILABLE_CODES.test(code) || UNAVAILABLE_MESSAGES.test(message);
+
 export const bytesType = (db) => (isPostgres(db) ? 'bytea' : 'blob');
 
 /** Text that sorts byte by byte, as instants and ids must. */

@@ -1,35 +1,39 @@
-import { readdir } from 'node:fs/promises';
-import { Kysely, Migrator } from 'kysely';
-import { StartupError } from '../config/settings.js';
-import { isPostgres } from './dialect.js';
+import { mkdirSync } from 'node:fs';
+import { Kysely } from 'kysely';
+import { backUpBeforeMigration } from '../backup/keptBackups.js';
+import { asStartupError } from '../config/settings.js';
+import { migrate, migrationState } from './migrations.js';
 import { postgresDialect, postgresPool } from './postgres.js';
-import { sqliteDialect } from './sqlite.js';
+import { openSqlite, sqliteFile } from './sqlite.js';
 
-const MIGRATIONS = new URL('../../migrations/', import.meta.url);
+/** Names the database for an operator, without its password. */
+export const describeDatabase = ({ databaseUrl, dataDir }) => {
+  if (!databaseUrl) return sqliteFile(dataDir);
+  const { host, pathname } = new URL(databaseUrl);
+  return `PostgreSQL at ${host}${pathname}`;
+};
 
-const getMigrations = async () => {
-  const migrations = {};
-  for (const file of await readdir(MIGRATIONS)) {
-    const { up } = await import(new URL(file, MIGRATIONS).href);
-    // Kysely wraps migrations in a transaction on PostgreSQL alone.
-    migrations[file.replace('.js', '')] = {
-      up: (db) => (isPostgres(db) ? up(db) : db.transaction().execute(up)),
-    };
-  }
-  return migrations;
+/** Opens the database that the settings name, as it is. */
+export const connect = ({ databaseUrl, dataDir }, logger) => {
+  if (databaseUrl)
+    return new Kysely({ dialect: postgresDialect(postgresPool(databaseUrl, logger)) });
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return openSqlite(sqliteFile(dataDir));
 };
 
 /** Opens the database that the settings name, and brings its schema up to date. */
-export const openDatabase = async ({ databaseUrl, dataDir }, logger) => {
-  const db = new Kysely({
-    dialect: databaseUrl
-      ? postgresDialect(postgresPool(databaseUrl, logger))
-      : sqliteDialect(dataDir),
-  });
-  const { error } = await new Migrator({ db, provider: { getMigrations } }).migrateToLatest();
-  if (error) {
-    await db.destroy();
-    throw new StartupError(`The database could not be opened: ${error.message || error.code}`);
+export const openDatabase = async (settings, logger) => {
+  let db;
+  try {
+    db = connect(settings, logger);
+    const { done, pending } = await migrationState(db);
+    if (pending.length) {
+      if (done.length && !settings.databaseUrl) await backUpBeforeMigration(settings, pending[0]);
+      await migrate(db);
+    }
+    return db;
+  } catch (error) {
+    await db?.destroy();
+    throw asStartupError(`Cannot open ${describeDatabase(settings)}`, error);
   }
-  return db;
 };

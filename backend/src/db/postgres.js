@@ -9,12 +9,22 @@ class JsonParameterCompiler extends PostgresQueryCompiler {
   }
 }
 
-export const postgresPool = (connectionString, logger) => {
+export const APPLICATION_NAME = 'interpreter-scheduling';
+
+export const connectionOptions = (connectionString) => ({
+  connectionString,
+  application_name: APPLICATION_NAME,
+  connectionTimeoutMillis: 10_000,
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+});
+
+export const postgresPool = (connectionString, logger, options) => {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ connectionString, types, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ ...connectionOptions(connectionString), types, ...options });
   // Without these listeners a dropped connection ends the process.
-  const report = (error) => logger.warn({ err: error }, 'database connection lost');
+  const report = (error) => logger?.warn({ err: error }, 'database connection lost');
   pool.on('error', report);
   pool.on('connect', (client) => client.on('error', report));
   return pool;

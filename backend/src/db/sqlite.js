@@ -1,11 +1,11 @@
 // SQLite, made to take and return booleans and JSON as PostgreSQL does.
-import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
+import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { encodeJson } from './parameters.js';
 
+const KEPT_JOURNAL_BYTES = 64 * 2 ** 20;
 const DECODERS = { boolean: Boolean, jsonb: JSON.parse };
 
 const encode = (value) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
@@ -27,19 +27,41 @@ const prepareTyped = (database, sql) => {
   };
 };
 
-// A deferred transaction cannot wait for another process, such as `nightly`, once it has read.
-class ImmediateSqlite extends SqliteDriver {
+class LockingDriver extends SqliteDriver {
+  constructor(config, file) {
+    super(config);
+    this.file = file;
+  }
+
+  // A deferred transaction cannot wait for another process, such as `nightly`, once it has read.
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  // SQLite rolls back by itself when it runs out of room. A second try would hide that error.
+  async rollbackTransaction(connection) {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+// Kysely would otherwise commit a migration apart from the record that it ran.
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
   }
 }
 
 export const sqliteFile = (dataDir) => join(dataDir, 'scheduling.sqlite');
 
-export const sqliteDialect = (dataDir) => {
-  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  const file = new Database(sqliteFile(dataDir));
-  file.pragma('journal_mode = WAL');
+export const openSqlite = (path) => {
+  const file = new Database(path);
+  try {
+    file.pragma('journal_mode = WAL');
+  } catch (error) {
+    file.close();
+    throw error;
+  }
+  file.pragma(`journal_size_limit = ${KEPT_JOURNAL_BYTES}`);
   file.pragma('synchronous = FULL');
   file.pragma('foreign_keys = ON');
 
@@ -51,7 +73,9 @@ export const sqliteDialect = (dataDir) => {
   const config = {
     database: { prepare: (sql) => statements.memo(sql), close: () => file.close() },
   };
-  return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new ImmediateSqlite(config),
+  const dialect = Object.assign(new SqliteDialect(config), {
+    createDriver: () => new LockingDriver(config, file),
+    createAdapter: () => new TransactionalAdapter(),
   });
+  return new Kysely({ dialect });
 };

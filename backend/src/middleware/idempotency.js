@@ -5,7 +5,7 @@ import { digest } from './authenticate.js';
 
 const REMEMBERED_HOURS = 48;
 
-export const onlyOnce = async ({ db, session, now }, request, work) => {
+export const onlyOnce = async ({ db, session, now }, request, input, work) => {
   const header = request.get('Idempotency-Key');
   if (!header || !session) return work();
 
@@ -15,8 +15,8 @@ export const onlyOnce = async ({ db, session, now }, request, work) => {
     JSON.stringify([
       request.method,
       request.originalUrl,
-      request.body,
-      request.file && digest(request.file.buffer),
+      input.body,
+      input.file && digest(input.file.buffer),
     ]),
   );
   const earlier = await db

@@ -10,9 +10,10 @@
 import { z } from 'zod';
 import { parseFields, recordId } from '#domain/fields.js';
 import { problem } from '#domain/problems.js';
-import { authorise, SIGNED_IN } from './authenticate.js';
+import { SIGNED_IN } from './authenticate.js';
 import { onlyOnce } from './idempotency.js';
 import { bodyReader } from './readBody.js';
+import { admit } from './requestRate.js';
 
 export const NOTHING = z.object({});
 
@@ -37,11 +38,8 @@ export const mountRoute = (app, runtime, route) => {
   const readBody = bodyReader(route);
 
   app[route.method](route.path, async (request, response) => {
-    const caller = await authorise(
-      runtime,
-      route.access,
-      request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1],
-    );
+    const token = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
+    const caller = await admit(runtime, route.access, token, request.ip);
     if (!Object.values(request.params).every((part) => pathPart.safeParse(part).success))
       throw problem('not_found');
     if (route.body || route.upload) await readBody(request, response);
@@ -59,7 +57,7 @@ export const mountRoute = (app, runtime, route) => {
     const reply = await (route.method === 'get' || route.transaction === false
       ? route.handle(runtime.read(caller), input)
       : runtime.write(route.access === SIGNED_IN ? { session: caller.session } : caller, (ctx) =>
-          onlyOnce(ctx, request, () => route.handle(ctx, input)),
+          onlyOnce(ctx, request, input, () => route.handle(ctx, input)),
         ));
 
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');

@@ -5,7 +5,8 @@ import { fieldProblem, problem } from '#domain/problems.js';
 
 const MAX_JSON_KB = 512;
 
-const readJson = promisify(express.json({ limit: MAX_JSON_KB * 1024 }));
+// Whatever type a body claims, it is read or refused: skipping it would drop an edit in silence.
+const readJson = promisify(express.json({ limit: MAX_JSON_KB * 1024, type: () => true }));
 
 const tooLarge = (message, fields) => problem('too_large', { message, fields });
 

@@ -1,13 +1,19 @@
 // Socket.IO: signs sockets in, puts each in the rooms that it may hear, and carries events to them.
 import { Server } from 'socket.io';
 import { parseFields } from '#domain/fields.js';
-import { authorise, isAdmin, MEMBERS } from '../middleware/authenticate.js';
+import { isAdmin, MEMBERS } from '../middleware/authenticate.js';
 import { asProblem } from '../middleware/problems.js';
+import { admit } from '../middleware/requestRate.js';
 import { adminsRoom, sessionRoom, userRoom } from '../runtime/createRuntime.js';
+import { joinNodes } from './joinNodes.js';
 
 const MAX_MESSAGE_BYTES = 64 * 1024;
 
-const callerOf = (runtime, socket) => authorise(runtime, MEMBERS, socket.handshake.auth.token);
+const callerOf = (runtime, { handshake }) =>
+  admit(runtime, MEMBERS, handshake.auth.token, handshake.address);
+
+// A client that is refused stays away, but one whose connection drops keeps trying.
+const isWorthRetrying = ({ status }) => status >= 429;
 
 const listen = (runtime, socket, [name, { payload, handle }]) =>
   socket.on(name, async (...received) => {
@@ -22,12 +28,13 @@ const listen = (runtime, socket, [name, { payload, handle }]) =>
     }
   });
 
-export const attachSockets = (httpServer, runtime) => {
+export const attachSockets = async (httpServer, runtime) => {
   const io = new Server(httpServer, {
     serveClient: false,
     cors: { origin: '*' },
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
   });
+  const leaveNodes = runtime.settings.databaseUrl ? await joinNodes(io, runtime) : null;
   const events = runtime.features.flatMap(({ socketEvents = {} }) => Object.entries(socketEvents));
 
   io.use(async (socket, next) => {
@@ -39,19 +46,30 @@ export const attachSockets = (httpServer, runtime) => {
       next();
     } catch (error) {
       const refusal = asProblem(error, runtime.logger);
-      next(Object.assign(new Error(refusal.message), { data: refusal.toJSON() }));
+      if (isWorthRetrying(refusal)) socket.conn.close();
+      else next(Object.assign(new Error(refusal.message), { data: refusal.toJSON() }));
     }
   });
 
   io.on('connection', (socket) => {
     events.forEach((event) => listen(runtime, socket, event));
     // A deactivation during the handshake found no socket to close.
-    callerOf(runtime, socket).catch(() => socket.disconnect(true));
+    callerOf(runtime, socket).catch((error) =>
+      isWorthRetrying(asProblem(error, runtime.logger))
+        ? socket.conn.close()
+        : socket.disconnect(true),
+    );
   });
 
   runtime.live.on('emit', (rooms, event, payload) => io.to(rooms).emit(event, payload));
   runtime.live.on('join', (rooms, room) => io.in(rooms).socketsJoin(room));
   runtime.live.on('disconnect', (room) => io.in(room).disconnectSockets(true));
   runtime.gateways.push.onSend((userId, payload) => io.to(userRoom(userId)).emit('push', payload));
-  return io;
+  return {
+    /** Also closes the HTTP server, once its requests in hand have finished. */
+    close: async () => {
+      await io.close();
+      await leaveNodes?.();
+    },
+  };
 };

@@ -60,7 +60,7 @@ export const createRuntime = ({ db, clock, settings, logger, gateways, features 
    * at a time on both databases and a service may read, decide, then write. The agency is locked
    * before any person; a caller without an agency holds only their own person.
    */
-  const write = async (caller, work, attempt = 0) => {
+  const transact = async (caller, work, attempt = 0) => {
     const effects = [];
     try {
       const result = await db.transaction().execute(async (trx) => {
@@ -76,9 +76,21 @@ export const createRuntime = ({ db, clock, settings, logger, gateways, features 
       effects.forEach(runEffect);
       return result;
     } catch (error) {
-      if (isDeadlock(error) && attempt < DEADLOCK_RETRIES) return write(caller, work, attempt + 1);
+      if (isDeadlock(error) && attempt < DEADLOCK_RETRIES)
+        return transact(caller, work, attempt + 1);
       throw error;
     }
+  };
+
+  // Waiting here, not on the agency's row, leaves PostgreSQL's connections free for everyone else.
+  const lastWrites = new Map();
+  const write = (caller, work) => {
+    const id = caller.agency?.id;
+    if (!id) return transact(caller, work);
+    const start = () => transact(caller, work);
+    const turn = (lastWrites.get(id) ?? Promise.resolve()).then(start, start);
+    lastWrites.set(id, turn);
+    return turn.finally(() => lastWrites.get(id) === turn && lastWrites.delete(id));
   };
 
   return { ...shared, db, clock, features, read, write };

@@ -1,7 +1,8 @@
 // Each folder of modules/ is a feature. Its index.js may export any of:
 //   routes         declared as in middleware/mountRoute.js
 //   listeners      {event: (ctx, payload)}, run inside the transaction that emits the event
-//   sweeps         {name: (runtime)}, timed work that is safe to repeat and to run on several nodes
+//   sweeps         {name: (runtime, signal)}, timed work that is safe to repeat and to run on several
+//                  nodes; the signal fires when the server stops
 //   socketEvents   {event: {payload, handle(ctx, payload)}}
 //   onConnect      (ctx, socket), for a socket that has signed in
 import { readdir } from 'node:fs/promises';

@@ -1,9 +1,12 @@
 import { sql } from 'kysely';
+import { backUpDaily } from '../../backup/keptBackups.js';
 import { version } from '../../config/version.js';
 import { PUBLIC } from '../../middleware/authenticate.js';
 import { openApiDocument } from '../../middleware/openApi.js';
 
 let document;
+
+export const sweeps = { backUpDaily };
 
 export const routes = [
   {
