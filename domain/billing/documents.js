@@ -11,7 +11,7 @@ const STAMPS = { draft: 'Draft', rejected: 'Rejected', paid: 'Paid', void: 'Void
 const partyText = ({ name, address, email, phone }) =>
   [name, address, email, phone].filter(Boolean).join('\n');
 
-const dayOf = (instant, { timeZone }) => instant && formatDate(localDate(instant, timeZone));
+export const dayOf = (instant, { timeZone }) => instant && formatDate(localDate(instant, timeZone));
 
 const timeText = ({ kind, job }, { timeZone }) => {
   if (kind === 'cancellation') return `Booked ${formatHours(job, timeZone)}`;

@@ -9,8 +9,8 @@ const PASSING_REFUSALS = ['internal_error', 'too_many_requests', 'unauthenticate
 const asQueued = (entry) => (entry.state === 'sending' ? { ...entry, state: 'queued' } : entry);
 
 /**
- * `stored` is what `save(entries)` last got. `deliver(payload)` resolves to the acknowledgement, or
- * rejects when none came. `onSent(entry, id)` runs just before an entry leaves the outbox.
+ * `stored` is what `save(entries)` last got. `deliver(payload, entry)` resolves to the
+ * acknowledgement, or rejects when none came. `onSent(entry, id)` runs just before an entry leaves.
  */
 export const createOutbox = ({ stored = [], save, deliver, onSent = () => {} }) => {
   let entries = stored.map(asQueued);
@@ -26,7 +26,9 @@ export const createOutbox = ({ stored = [], save, deliver, onSent = () => {} }) 
 
   const attempt = async (entry) => {
     const { threadId, clientId, body, assignmentId } = entry;
-    const reply = await deliver({ threadId, clientId, body, assignmentId }).catch(() => null);
+    const reply = await deliver({ threadId, clientId, body, assignmentId }, entry).catch(
+      () => null,
+    );
     if (reply?.state === 'sent') {
       onSent(entry, reply.id);
       return discard(clientId);
@@ -67,7 +69,7 @@ export const createOutbox = ({ stored = [], save, deliver, onSent = () => {} }) 
       await update(
         (entry) =>
           entry.clientId === clientId || (entry.threadId === threadId && entry.state === 'queued'),
-        (entry) => ({ ...entry, state: 'sending', reason: undefined }),
+        (entry) => ({ ...entry, state: 'sending', reason: undefined, isRetry: true }),
       );
       await drain();
     },
