@@ -22,8 +22,6 @@ export const requirementsSchema = listOf(
   { max: MAX_REQUIREMENTS },
 );
 
-export const agencyRequirementsSchema = z.object({ requiredCredentials: requirementsSchema });
-
 const state = text('State', 60)
   .refine(findState, 'State must be a US state or territory, such as Maryland or MD')
   .transform(findState);

@@ -1,13 +1,6 @@
-import { agencyRequirementsSchema, credentialTypeSchema } from '#domain/credentials/schemas.js';
+import { credentialTypeSchema } from '#domain/credentials/schemas.js';
 import { ADMINS, MEMBERS } from '../../middleware/authenticate.js';
-import {
-  addType,
-  agencyRequirements,
-  editType,
-  listTypes,
-  removeType,
-  setAgencyRequirements,
-} from './catalogueService.js';
+import { addType, editType, listTypes, removeType } from './catalogueService.js';
 
 export const catalogueRoutes = [
   {
@@ -40,20 +33,5 @@ export const catalogueRoutes = [
     summary: 'Remove a credential type that nobody holds',
     access: ADMINS,
     handle: (ctx, { params }) => removeType(ctx, params.id),
-  },
-  {
-    method: 'get',
-    path: '/credential-requirements',
-    summary: 'The credentials that the agency requires for every job',
-    access: MEMBERS,
-    handle: agencyRequirements,
-  },
-  {
-    method: 'put',
-    path: '/credential-requirements',
-    summary: 'Set the credentials required for every job, and check booked jobs again',
-    access: ADMINS,
-    body: agencyRequirementsSchema,
-    handle: (ctx, { body }) => setAgencyRequirements(ctx, body),
   },
 ];

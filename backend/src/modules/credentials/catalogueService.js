@@ -1,4 +1,4 @@
-// The agency's credential types, and what it requires for every job.
+// The agency's credential types.
 import { catalogueOf, editedType, keysOf } from '#domain/credentials/catalogue.js';
 import { credentialProblem } from '#domain/credentials/problems.js';
 import { MAX_CREDENTIAL_TYPES } from '#domain/credentials/schemas.js';
@@ -11,23 +11,16 @@ import { credentialRows } from './credentialStore.js';
 
 const BLANK_TYPE = { aliases: [], perLanguage: false, perState: false, countsAs: [] };
 
-/** Either setting can change who is cleared, so every booked job and pending offer is checked again. */
-const saveRules = async (ctx, changes) => {
+/** An edit can change who is cleared, so every booked job and pending offer is checked again. */
+const saveEdit = async (ctx, id, edit) => {
+  const others = ctx.agency.credentialTypeEdits.filter((other) => other.id !== id);
+  const changes = { credentialTypeEdits: edit ? [...others, edit] : others };
   await ctx.db.updateTable('agencies').set(changes).where('id', '=', ctx.agency.id).execute();
   ctx.agency = { ...ctx.agency, ...changes };
-  const everyone = (await allProviders(ctx)).map(({ id }) => id);
-  ctx.announce('credential-rules', ctx.agency.id, everyone);
-  ctx.announce('agency', ctx.agency.id);
+  const everyone = (await allProviders(ctx)).map((provider) => provider.id);
+  ctx.announce('credential-type', id, everyone);
   await recheckJobs(ctx, {});
 };
-
-const saveEdit = (ctx, id, edit) =>
-  saveRules(ctx, {
-    credentialTypeEdits: [
-      ...ctx.agency.credentialTypeEdits.filter((other) => other.id !== id),
-      ...(edit ? [edit] : []),
-    ],
-  });
 
 const findType = ({ agency }, id) =>
   found(catalogueOf(agency).types.find((type) => type.id === id));
@@ -62,13 +55,4 @@ export const removeType = async (ctx, id) => {
   const isStarting = STARTING_TYPES.some((starting) => starting.id === id);
   await saveEdit(ctx, id, isStarting ? { id, removed: true } : null);
   return type;
-};
-
-export const agencyRequirements = ({ agency }) => ({
-  requiredCredentials: agency.requiredCredentials,
-});
-
-export const setAgencyRequirements = async (ctx, requirements) => {
-  await saveRules(ctx, requirements);
-  return agencyRequirements(ctx);
 };

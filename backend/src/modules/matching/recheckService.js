@@ -110,7 +110,12 @@ const withdrawIneligibleOffers = async (ctx, scope) => {
     withdrawn.map(({ row }) => row),
     'candidateId',
   ))
-    await notifyAboutJobs(ctx, [providerId], 'offer-withdrawn', jobs);
+    await notifyAboutJobs(
+      ctx,
+      [providerId, ...(await activeAdminIds(ctx))],
+      'offer-withdrawn',
+      jobs,
+    );
 };
 
 /**
