@@ -1,6 +1,6 @@
 // The credential report that an agency hands to a client or an auditor.
 import { html } from '../documents/html.js';
-import { facts, muted, printable, table } from '../documents/layout.js';
+import { facts, muted, printable, table } from '../documents/printable.js';
 import { localDate } from '../time/calendar.js';
 import { formatDate, formatHours, formatInstant } from '../time/format.js';
 import { countOf } from '../words.js';

@@ -30,7 +30,7 @@ const toJpeg = async (input, side, options) => {
 };
 
 const pixelsToJpeg = ({ data, width, height }, side) =>
-  toJpeg(data, side, { raw: { width, height, channels: 4 } });
+  toJpeg(Buffer.from(data.buffer), side, { raw: { width, height, channels: 4 } });
 
 export const heicToJpeg = async (bytes) =>
   pixelsToJpeg(await decode('decodeHeic', { bytes }), PHOTO_SIDE);
