@@ -1,5 +1,6 @@
 // Availability blocks as people read them. A block has a weekday or a date, two times and a kind.
 import { addDays, localDate, localTime } from '../time/calendar.js';
+import { sentenceCase } from '../words.js';
 
 export const ALL_DAY = { startTime: '00:00', endTime: '00:00' };
 
@@ -19,10 +20,14 @@ export const blockKey = ({ weekday, date, startTime, endTime, kind }) =>
 export const sortBlocks = (blocks) =>
   [...blocks].sort((a, b) => (blockKey(a) < blockKey(b) ? -1 : 1));
 
-export const describeHours = (block) =>
+const describeHours = (block) =>
   isAllDay(block)
-    ? 'All day'
+    ? 'all day'
     : `${block.startTime}–${block.endTime}${isOvernight(block) ? ' next day' : ''}`;
+
+/** "09:00–17:00", "22:00–06:00 next day" or "Off all day". */
+export const describeBlock = (block) =>
+  sentenceCase(`${block.kind === 'unavailable' ? 'off ' : ''}${describeHours(block)}`);
 
 /** Exceptions that have not ended, as `{...block, lastDate, ids}`. Days off in a row are one. */
 export const comingExceptions = (blocks, now, timeZone) => {

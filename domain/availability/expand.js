@@ -1,6 +1,15 @@
 // Turns weekly blocks and dated exceptions into real time ranges.
-import { addDays, boundaryMs, datesBetween, localDate, weekdayOf } from '../time/calendar.js';
+import {
+  addDays,
+  boundaryMs,
+  datesBetween,
+  localDate,
+  localDays,
+  weekdayOf,
+} from '../time/calendar.js';
 import { covers, mergeRanges, overlaps, subtractRanges } from '../time/ranges.js';
+
+const A_SUNDAY = '2023-01-01';
 
 const dayOf = (date, timeZone) => {
   const known = new Map();
@@ -51,4 +60,11 @@ export const AVAILABILITY_ORDER = ['covered', 'unstated', 'unavailable'];
 export const availabilityFor = ({ available, unavailable }, range) => {
   if (unavailable.some((off) => overlaps(off, range))) return 'unavailable';
   return covers(available, range) ? 'covered' : 'unstated';
+};
+
+/** The weekly blocks alone, laid out on a week with no clock change: `{days, available, unavailable}`. */
+export const usualWeek = (blocks) => {
+  const days = localDays(A_SUNDAY, 7, 'UTC');
+  const week = { start: days[0].start, end: days[6].end };
+  return { days, ...availabilityWithin(week, 'UTC')(blocks.filter(({ date }) => !date)) };
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { date, listOf, oneOf, optional, recordId, timeOfDay, wholeNumber } from '../fields.js';
+import { fieldProblem } from '../problems.js';
 import { daysBetween, localInstant, SKIPPED_TIME_MESSAGE } from '../time/calendar.js';
 import { endDateOf } from './blocks.js';
 
@@ -25,17 +26,15 @@ export const availabilityBlockSchema = z
 
 export const datedBlockSchema = z.object({ date: date('Date'), ...hours });
 
-/** A message for each time of a dated block that the clocks skip. Midnight always bounds a day. */
-export const skippedTimesOf = (block, timeZone) => {
-  if (!block.date) return {};
-  const dates = { startTime: block.date, endTime: endDateOf(block) };
-  return Object.fromEntries(
-    Object.entries(dates)
-      .filter(
-        ([field, day]) => block[field] !== '00:00' && !localInstant(day, block[field], timeZone),
-      )
-      .map(([field]) => [field, SKIPPED_TIME_MESSAGE]),
-  );
+/** Refuses a time of a dated block that the clocks skip. Midnight always bounds a day. */
+export const checkTimesExist = (block, timeZone) => {
+  if (!block.date) return;
+  const skipped = Object.entries({ startTime: block.date, endTime: endDateOf(block) })
+    .filter(
+      ([field, day]) => block[field] !== '00:00' && !localInstant(day, block[field], timeZone),
+    )
+    .map(([field]) => [field, SKIPPED_TIME_MESSAGE]);
+  if (skipped.length) throw fieldProblem(Object.fromEntries(skipped));
 };
 
 export const weeklyHoursSchema = z.object({ weekdays, ...hours });

@@ -3,7 +3,7 @@ import { boundaryMs, localTime } from '../time/calendar.js';
 import { HOUR_MS, MINUTE_MS, rangeOf } from '../time/instants.js';
 import { clipRanges, lengthWithin, overlaps } from '../time/ranges.js';
 
-const USUAL_HOURS = ['06:00', '21:00'];
+const USUAL_HOURS = ['07:00', '20:00'];
 
 const isOffer = ({ status }) => status === 'offered';
 

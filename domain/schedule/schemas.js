@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { SERVICE_TYPES } from '../assignments/kinds.js';
+import { endDateOf } from '../availability/blocks.js';
+import { checkTimesExist, datedBlockSchema } from '../availability/schemas.js';
 import {
   date,
   instant,
@@ -10,7 +12,8 @@ import {
   text,
   wholeNumber,
 } from '../fields.js';
-import { addHours } from '../time/instants.js';
+import { boundaryMs } from '../time/calendar.js';
+import { addHours, toInstant } from '../time/instants.js';
 
 const MAX_BOARD_DAYS = 7;
 const MAX_CALENDAR_DAYS = 42;
@@ -37,7 +40,7 @@ export const boardQuery = unfilledQuery
     freeTo: optional(instant('Free to')),
     rightNow: optional(oneOf('Right now', ['working', 'free'])),
     assignmentId: optional(recordId('Assignment')),
-    eligibleOnly: z.stringbool().optional(),
+    takersFirst: z.stringbool().optional(),
   })
   .refine(({ freeFrom, freeTo }) => !freeFrom === !freeTo, {
     path: ['freeTo'],
@@ -54,3 +57,14 @@ export const boardQuery = unfilledQuery
       when: ({ issues }) => !issues.length,
     },
   );
+
+export const freeBetweenSchema = datedBlockSchema.omit({ kind: true });
+
+/** A date and two times as the board's filter. */
+export const freeTimeOf = (hours, timeZone) => {
+  checkTimesExist(hours, timeZone);
+  return {
+    freeFrom: toInstant(boundaryMs(hours.date, hours.startTime, timeZone)),
+    freeTo: toInstant(boundaryMs(endDateOf(hours), hours.endTime, timeZone)),
+  };
+};

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { busyFor, copyDay, daysOff, freeToday, weeklyHours } from '#domain/availability/edits.js';
 import {
   availabilityBlockSchema,
@@ -8,7 +9,7 @@ import {
   removeBlocksSchema,
   weeklyHoursSchema,
 } from '#domain/availability/schemas.js';
-import { date, pageQuery, wholeNumber } from '#domain/fields.js';
+import { pageQuery, wholeNumber } from '#domain/fields.js';
 import { NOTHING } from '../../middleware/mountRoute.js';
 import { editBlocks, listBlocks, removeBlock, saveBlock } from './availabilityService.js';
 import { forSelfAndAdmins } from './forSelfAndAdmins.js';
@@ -26,9 +27,10 @@ export const routes = [
   {
     method: 'get',
     path: '/availability',
-    summary: 'Weekly blocks, then dated exceptions; `clashes` lists booked jobs in time off',
+    summary:
+      'Weekly blocks, then dated exceptions (with current=true, none that are past); `clashes` lists booked jobs in time off',
     query: pageQuery.extend({
-      from: date('From').optional(),
+      current: z.stringbool().optional(),
       limit: wholeNumber('Limit', 1, MAX_BLOCKS).default(MAX_BLOCKS),
     }),
     handle: (ctx, providerId, { query }) => listBlocks(ctx, providerId, query),

@@ -1,15 +1,17 @@
 import { blockKey, sortBlocks } from '#domain/availability/blocks.js';
 import { availabilityProblem } from '#domain/availability/problems.js';
-import { MAX_BLOCKS, skippedTimesOf } from '#domain/availability/schemas.js';
-import { fieldProblem, found } from '#domain/problems.js';
+import { checkTimesExist, MAX_BLOCKS } from '#domain/availability/schemas.js';
+import { found } from '#domain/problems.js';
 import { addDays, localDate } from '#domain/time/calendar.js';
 import { inChunks, insertAll, newId, sliceOf } from '../../db/rows.js';
 import { markRosterStale } from '../providers/roster.js';
 import { blocksFrom } from './availabilityQueries.js';
 import { flagJobsInTimeOff, jobsInTimeOff } from './timeOffService.js';
 
-export const listBlocks = async (ctx, providerId, { from, ...page }) => ({
-  ...sliceOf(sortBlocks(await blocksFrom(ctx, providerId, from)), page),
+const todayOf = ({ now, agency }) => localDate(now, agency.timeZone);
+
+export const listBlocks = async (ctx, providerId, { current, ...page }) => ({
+  ...sliceOf(sortBlocks(await blocksFrom(ctx, providerId, current && todayOf(ctx))), page),
   clashes: await jobsInTimeOff(ctx, providerId),
 });
 
@@ -29,7 +31,7 @@ export const editBlocks = async (ctx, providerId, edit) => {
     .map(([, block]) => ({ id: newId(), providerId, weekday: null, date: null, ...block }));
   const after = [...kept, ...fresh];
 
-  const yesterday = addDays(localDate(ctx.now, ctx.agency.timeZone), -1);
+  const yesterday = addDays(todayOf(ctx), -1);
   if (fresh.length && after.filter(({ date }) => !date || date >= yesterday).length > MAX_BLOCKS)
     throw availabilityProblem('too_many_blocks');
 
@@ -53,8 +55,7 @@ const blockWithId = (blocks, id) => found(blocks.find((block) => block.id === id
 
 /** Adds a block, or with `id` replaces one. */
 export const saveBlock = async (ctx, providerId, fields, id) => {
-  const skipped = skippedTimesOf(fields, ctx.agency.timeZone);
-  if (Object.keys(skipped).length) throw fieldProblem(skipped);
+  checkTimesExist(fields, ctx.agency.timeZone);
   const { items, clashes } = await editBlocks(ctx, providerId, (blocks) =>
     id ? { add: [{ ...fields, id }], remove: [blockWithId(blocks, id)] } : { add: [fields] },
   );

@@ -4,12 +4,13 @@ import { meetsNeed, needsFor } from '#domain/credentials/clearance.js';
 import { languageName, resolveLanguages } from '#domain/languages/languages.js';
 import { isEligible, objectionsTo } from '#domain/matching/eligibility.js';
 import { fitFor, warningsOf } from '#domain/matching/fit.js';
+import { rankEligible } from '#domain/matching/ranking.js';
 import { indexBy, unique } from '#domain/records.js';
 import { standingDuring, thisMinute } from '#domain/schedule/standing.js';
 import { instantsOf, rangeOf } from '#domain/time/instants.js';
 import { sliceOf } from '../../db/rows.js';
 import { findAssignment } from '../assignments/assignmentStore.js';
-import { loadNeeds } from '../matching/matchQueries.js';
+import { loadContinuity, loadNeeds } from '../matching/matchQueries.js';
 import { filterProviders } from '../providers/providerService.js';
 import { allProviders, candidatesFor } from '../providers/roster.js';
 import { calendarsOf, periodOf } from './calendarService.js';
@@ -29,67 +30,75 @@ const holdsCredential = (type, agency, date) => {
   return ({ credentials }) => meetsNeed(credentials, need);
 };
 
-/** The ids of the roster's providers, by their standing during `range`. */
-const standingsDuring = async (ctx, range) => {
-  const expand = availabilityWithin(range, ctx.agency.timeZone);
-  const ids = { working: new Set(), free: new Set() };
-  for (const provider of await candidatesFor(ctx, instantsOf(range))) {
-    if (isOnRoster(provider))
-      ids[standingDuring(range, expand(provider.blocks), provider.bookings)]?.add(provider.id);
-  }
-  return ids;
+/** `providers`, in the same order, with their bookings and blocks around `span`. */
+const asCandidates = async (ctx, providers, span) => {
+  const candidates = await candidatesFor(ctx, span);
+  // Most often the roster's own records serve as they are.
+  if (candidates === (await allProviders(ctx))) return providers;
+  const byId = indexBy(candidates, 'id');
+  return providers.map(({ id }) => byId.get(id));
 };
 
-const judgeFor = async (ctx, assignmentId) => {
-  const job = await findAssignment(ctx, assignmentId);
-  const [needs] = await loadNeeds(ctx, [job]);
-  const candidates = indexBy(await candidatesFor(ctx, job), 'id');
-  const fitOf = fitFor(needs);
-  return {
-    canTake: ({ id }) => isEligible(candidates.get(id), needs),
-    describe: ({ id }) => {
-      const fit = fitOf(candidates.get(id));
-      const reasons = objectionsTo(fit.provider, needs).map(({ text }) => text);
-      return {
-        assignmentId,
-        eligible: !reasons.length,
-        availability: fit.availability,
-        reasons,
-        warnings: warningsOf(fit),
-      };
-    },
-  };
+/** Those of `providers` who are on the roster, by their standing during `range`. */
+const byStanding = async (ctx, providers, range) => {
+  const expand = availabilityWithin(range, ctx.agency.timeZone);
+  const groups = { working: [], free: [] };
+  for (const provider of await asCandidates(ctx, providers.filter(isOnRoster), instantsOf(range)))
+    groups[standingDuring(range, expand(provider.blocks), provider.bookings)]?.push(provider);
+  return groups;
 };
 
 const chosenProviders = async (ctx, query, period) => {
   const { search, serviceType, language, credentialType, freeFrom, freeTo, rightNow } = query;
-  const among = (ids) => (provider) => ids.has(provider.id);
-  const filters = [
-    credentialType && holdsCredential(credentialType, ctx.agency, period.from),
-    freeFrom && among((await standingsDuring(ctx, rangeOf({ start: freeFrom, end: freeTo }))).free),
-    rightNow && among((await standingsDuring(ctx, thisMinute(ctx.now)))[rightNow]),
-  ].filter(Boolean);
-  const providers = await filterProviders(ctx, { search, serviceType, language });
-  return withRows(
-    ctx,
-    providers.filter((provider) => filters.every((keeps) => keeps(provider))),
-    period,
+  let providers = await filterProviders(ctx, { search, serviceType, language });
+  if (credentialType)
+    providers = providers.filter(holdsCredential(credentialType, ctx.agency, period.from));
+  if (freeFrom)
+    providers = (await byStanding(ctx, providers, rangeOf({ start: freeFrom, end: freeTo }))).free;
+  if (rightNow) providers = (await byStanding(ctx, providers, thisMinute(ctx.now)))[rightNow];
+  return withRows(ctx, providers, period);
+};
+
+/** The page of `providers`, each as a candidate for the job, and their fit for it by `fitOf`. */
+const judgedPage = async (ctx, providers, { assignmentId, takersFirst, ...page }) => {
+  const job = await findAssignment(ctx, assignmentId);
+  const [needs] = await loadNeeds(ctx, [job]);
+  const continuity = await loadContinuity(ctx, job);
+  const candidates = await asCandidates(ctx, providers, job);
+  const takers = new Set(
+    takersFirst
+      ? rankEligible(candidates, needs, continuity).map(({ provider }) => provider)
+      : candidates.filter((provider) => isEligible(provider, needs)),
   );
+  const ordered = takersFirst
+    ? [...takers, ...candidates.filter((provider) => !takers.has(provider))]
+    : candidates;
+  const fit = fitFor(needs, continuity);
+  return {
+    ...sliceOf(ordered, page),
+    eligibleCount: takers.size,
+    fitOf: (provider) => ({
+      assignmentId,
+      eligible: takers.has(provider),
+      availability: fit(provider).availability,
+      reasons: objectionsTo(provider, needs).map(({ text }) => text),
+      warnings: warningsOf(fit(provider)),
+    }),
+  };
 };
 
 export const listBoardRows = async (ctx, query) => {
   const period = periodOf(ctx, query);
   const providers = await chosenProviders(ctx, query, period);
-  const judge = query.assignmentId && (await judgeFor(ctx, query.assignmentId));
-  const takers = judge && providers.filter(judge.canTake);
-  const page = sliceOf(takers && query.eligibleOnly ? takers : providers, query);
-  const rows = await calendarsOf(ctx, page.items, period);
+  const { items, fitOf, ...page } = query.assignmentId
+    ? await judgedPage(ctx, providers, query)
+    : sliceOf(providers, query);
+  const rows = await calendarsOf(ctx, items, period);
   return {
     ...page,
     from: period.from,
     to: period.to,
-    items: judge ? rows.map((row) => ({ ...row, fit: judge.describe(row) })) : rows,
-    ...(judge && { eligibleCount: takers.length }),
+    items: fitOf ? rows.map((row, index) => ({ ...row, fit: fitOf(items[index]) })) : rows,
   };
 };
 
@@ -102,8 +111,8 @@ export const listUnfilled = async (ctx, { serviceType, language, ...query }) => 
 };
 
 export const countStandings = async (ctx) => {
-  const { working, free } = await standingsDuring(ctx, thisMinute(ctx.now));
-  return { working: working.size, free: free.size };
+  const { working, free } = await byStanding(ctx, await allProviders(ctx), thisMinute(ctx.now));
+  return { working: working.length, free: free.length };
 };
 
 /** The languages and verified credentials that someone on the roster has. */

@@ -102,7 +102,11 @@ test('a selected job marks who can take it, as Match does', async () => {
       reasons: eligible ? [] : reasons,
     });
   expect(eligibleCount).toBe(1);
-  expect(await rowsFor(`assignmentId=${job.id}&eligibleOnly=true`)).toEqual([speaker.id]);
+  expect(await rowsFor(`assignmentId=${job.id}&takersFirst=true`)).toEqual([
+    speaker.id,
+    signer.id,
+    noteTaker.id,
+  ]);
 });
 
 test('the unfilled lane holds open and offered jobs, under the same filters', async () => {

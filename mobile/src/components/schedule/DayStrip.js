@@ -8,7 +8,7 @@ import Shading from './Shading';
 
 const DayStrip = ({ calendar, day, now, height = 16 }) => (
   <View aria-hidden style={[styles.strip, { height }]}>
-    <Shading calendar={calendar} span={day} />
+    <Shading strong calendar={calendar} span={day} />
     {calendar.jobs.map((range, index) => (
       <View key={index} style={[styles.job, lookOf(range.job).box, placeWithin(day, range)]} />
     ))}

@@ -17,7 +17,7 @@ export const hoursOf = ({ start, end }) =>
     end: start + (hour + 1) * HOUR_MS,
   }));
 
-const DayTrack = ({ calendar, span, now, renderJob }) => {
+const DayTrack = ({ calendar, span, now, slot, renderJob }) => {
   const shortest = (span.end - span.start) * SHORTEST_SHARE;
   const blocks = packIntoLanes(
     calendar.jobs
@@ -35,6 +35,7 @@ const DayTrack = ({ calendar, span, now, renderJob }) => {
       {hoursOf(span).map((hour, index) => (
         <View key={index} style={[styles.hour, placeWithin(span, hour)]} />
       ))}
+      {slot && <View style={[styles.slot, placeWithin(span, slot)]} />}
       <NowLine now={now} span={span} />
       {blocks.map((block) => (
         <View
@@ -50,6 +51,14 @@ const DayTrack = ({ calendar, span, now, renderJob }) => {
 
 const styles = StyleSheet.create({
   track: { flex: 1 },
+  slot: {
+    top: 2 * BLOCK_GAP,
+    height: BLOCK_HEIGHT,
+    borderWidth: 2,
+    borderStyle: 'dotted',
+    borderRadius: theme.radius.row,
+    borderColor: theme.tones.neutral.solid,
+  },
   hour: { top: 0, bottom: 0, borderLeftWidth: 1, borderColor: theme.colors.divider },
 });
 

@@ -1,4 +1,4 @@
-// A job on the timeline.
+// A job on the timeline. Where its place shows its time (`placed`), the room goes to other facts.
 import { StyleSheet } from 'react-native';
 import { localTime } from '#domain/time/calendar.js';
 import theme from '../../utils/theme';
@@ -7,8 +7,13 @@ import Touchable from '../common/Touchable';
 import { BLOCK_HEIGHT } from './geometry';
 import { lookOf, spokenJob } from './jobLook';
 
-const JobBlock = ({ job, timeZone, selected, onPress, ...props }) => {
+const JobBlock = ({ job, timeZone, selected, placed, onPress, ...props }) => {
   const { mark, color, box } = lookOf(job);
+  const spoken = spokenJob(job, timeZone);
+  const title = `${job.urgent ? 'Urgent: ' : ''}${job.title}`;
+  const [first, second] = placed
+    ? [title, job.languagePair ?? job.clientName]
+    : [`${localTime(job.start, timeZone)}–${localTime(job.end, timeZone)}`, title];
   const words = {
     variant: 'caption',
     numberOfLines: 1,
@@ -17,18 +22,19 @@ const JobBlock = ({ job, timeZone, selected, onPress, ...props }) => {
   };
   return (
     <Touchable
-      aria-label={spokenJob(job, timeZone)}
+      // A browser shows on hover what a narrow block cuts off.
+      ref={(node) => void node?.setAttribute?.('title', spoken)}
+      aria-label={spoken}
       aria-pressed={selected}
       onPress={() => onPress(job)}
       style={[styles.block, box, selected && styles.selected]}
       {...props}
     >
       <Text {...words} style={{ color }}>
-        {mark} {localTime(job.start, timeZone)}–{localTime(job.end, timeZone)}
+        {mark} {first}
       </Text>
       <Text {...words} style={[styles.title, { color }]}>
-        {job.urgent && 'Urgent: '}
-        {job.title}
+        {second}
       </Text>
     </Touchable>
   );

@@ -29,6 +29,8 @@ const styles = StyleSheet.create({
   label: {
     flexGrow: 1,
     minHeight: 60,
+    paddingVertical: theme.space.xs,
+    maxHeight: 96,
     justifyContent: 'center',
     paddingHorizontal: theme.space.md - 4,
     borderLeftWidth: 4,

@@ -19,12 +19,20 @@ export const shadeStyle = (kind) => ({
   borderStyle: kind === 'available' ? 'solid' : 'dotted',
 });
 
-const Shading = ({ calendar, span }) =>
+const Shading = ({ calendar, span, strong }) =>
   Object.keys(SHADES).map((kind) =>
     calendar[kind]
       .filter((range) => overlaps(range, span))
       .map((range, index) => (
-        <View key={index} style={[styles.band, styles[kind], placeWithin(span, range)]} />
+        <View
+          key={index}
+          style={[
+            styles.band,
+            styles[kind],
+            strong && { backgroundColor: SHADES[kind].edge, opacity: 0.35 },
+            placeWithin(span, range),
+          ]}
+        />
       )),
   );
 

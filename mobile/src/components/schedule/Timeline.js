@@ -2,9 +2,8 @@
 //   rows      [{id, name, jobs, available?, unavailable?, elsewhere?}], as GET /schedule gives them
 //   lane      a row that stays on top, such as the unfilled jobs; `between` goes under it
 //   renderRow (row, axis), and renderLane likewise: a TimelineRow each
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { hoursAround } from '#domain/schedule/days.js';
 import { thisMinute } from '#domain/schedule/standing.js';
 import { localDays } from '#domain/time/calendar.js';
@@ -58,13 +57,17 @@ const Timeline = ({
           {lane && <ScrollView style={styles.lane}>{renderLane(lane, axis)}</ScrollView>}
           {between}
           <View ref={frameRef} style={styles.rows}>
-            <FlashList
+            {/* FlashList reuses rows out of order, and the Tab key would follow that order. */}
+            <FlatList
               ref={listRef}
               data={rows}
               keyExtractor={idOf}
               renderItem={({ item }) => renderRow(item, axis)}
               onEndReachedThreshold={2}
-              maintainVisibleContentPosition={{ disabled: true }}
+              initialNumToRender={12}
+              maxToRenderPerBatch={4}
+              updateCellsBatchingPeriod={10}
+              windowSize={5}
               {...listProps}
             />
           </View>

@@ -1,4 +1,5 @@
 // A row of the timeline: `label` at the left, then a calendar along `axis`.
+// `slot` outlines a range of the day, where a job would go.
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { inMilliseconds } from '#domain/schedule/days.js';
@@ -12,6 +13,7 @@ const TimelineRow = ({
   label,
   axis: { days, hours, now, timeZone, width },
   renderJob,
+  slot,
   style,
   ...props
 }) => {
@@ -20,7 +22,7 @@ const TimelineRow = ({
     <View role="group" aria-label={row.name} style={[styles.row, { width }, style]} {...props}>
       <View style={styles.label}>{label}</View>
       {hours ? (
-        <DayTrack {...{ calendar, now, renderJob }} span={hours} />
+        <DayTrack {...{ calendar, now, slot, renderJob }} span={hours} />
       ) : (
         <WeekTrack {...{ calendar, days, now, timeZone, renderJob }} />
       )}
@@ -30,7 +32,7 @@ const TimelineRow = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', borderBottomWidth: 1, borderColor: theme.colors.divider },
-  label: { width: LABEL_WIDTH, justifyContent: 'center' },
+  label: { width: LABEL_WIDTH },
 });
 
 export default TimelineRow;

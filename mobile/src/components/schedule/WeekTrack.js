@@ -17,10 +17,10 @@ const DayCell = ({ calendar, day, now, timeZone, renderJob }) => {
   const shade = shadeOf(calendar);
   return (
     <View style={[styles.cell, shade && { backgroundColor: SHADES[shade].tint }]}>
-      <NowLine now={now} span={day} />
+      <NowLine faint now={now} span={day} />
       {(shade || calendar.elsewhere.length > 0) && (
         <>
-          <DayStrip {...{ calendar, day }} height={6} />
+          <DayStrip {...{ calendar, day, now }} height={6} />
           <Text variant="caption" numberOfLines={1} style={styles.hours}>
             {shade === 'available'
               ? describeRanges(calendar.available, day, timeZone)

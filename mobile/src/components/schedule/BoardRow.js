@@ -1,0 +1,78 @@
+// A provider's row on the board. While a job is selected, its label says whether they can take it.
+import { memo, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { calendarWithin, describeDay, inMilliseconds } from '#domain/schedule/days.js';
+import { formatDay } from '#domain/time/format.js';
+import { rangeOf } from '#domain/time/instants.js';
+import theme from '../../utils/theme';
+import JobBlock from './JobBlock';
+import RowLabel from './RowLabel';
+import { fitIn, fitNote, standingNote } from './rowNotes';
+import TimelineRow from './TimelineRow';
+
+const spokenHours = (calendar, { days, timeZone }) =>
+  days.flatMap((day) => {
+    const phrases = describeDay(calendarWithin(calendar, day), day, timeZone);
+    return phrases.length ? [`${formatDay(day.date)}: ${phrases.join(', ')}`] : [];
+  });
+
+const BoardRow = ({
+  row,
+  axis,
+  selected,
+  isTarget,
+  languagesOf,
+  rowRef,
+  onOpenJob,
+  onOpenProvider,
+  onGive,
+}) => {
+  const { days, now, timeZone } = axis;
+  const calendar = useMemo(() => inMilliseconds(row), [row]);
+  const ref = useMemo(() => rowRef(row.id), [rowRef, row.id]);
+  const fit = fitIn(row, selected);
+  const showsNow = days[0].start <= now && now < days.at(-1).end;
+
+  const usualLabel = () => {
+    const { note: standing, tone } = showsNow ? standingNote(calendar, now) : {};
+    const note = [row.active ? standing : 'Deactivated', languagesOf(row)]
+      .filter(Boolean)
+      .join(' · ');
+    const spoken = [row.name, note, ...spokenHours(calendar, axis)].join('. ');
+    return { note, tone, 'aria-label': spoken, onPress: () => onOpenProvider(row) };
+  };
+  const takerLabel = () => ({
+    ...fitNote(fit),
+    highlighted: fit.eligible,
+    'aria-label': `Give it to ${row.name}. ${fitNote(fit).note}`,
+    onPress: () => onGive(row),
+  });
+
+  return (
+    <TimelineRow
+      {...{ row, axis, ref }}
+      slot={fit?.eligible && rangeOf(selected)}
+      label={<RowLabel name={row.name} {...(fit ? takerLabel() : usualLabel())} />}
+      renderJob={(job) => (
+        <JobBlock
+          {...{ job, timeZone }}
+          placed={Boolean(axis.hours)}
+          tabIndex={selected ? -1 : 0}
+          onPress={onOpenJob}
+        />
+      )}
+      style={isTarget && styles[fit?.eligible === false ? 'refused' : 'target']}
+    />
+  );
+};
+
+const ring = (tone) => ({
+  outlineWidth: 3,
+  outlineOffset: -3,
+  outlineStyle: 'solid',
+  outlineColor: theme.tones[tone].solid,
+});
+
+const styles = StyleSheet.create({ target: ring('info'), refused: ring('danger') });
+
+export default memo(BoardRow);
