@@ -148,7 +148,7 @@ test('Acceptance 6: return an assignment', async () => {
   await provider.fill('Reason', 'My car will not start');
   await provider.press('Return job');
   await provider.sees('You returned this job');
-  await admin.sees(/^Returned: J-1,/);
+  await admin.sees(new RegExp(`^Returned: ${job.reference},`));
   await admin.sees('Returned by the provider');
   expect((await agency.get(`/assignments/${job.id}`)).status).toBe('open');
 });

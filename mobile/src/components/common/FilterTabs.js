@@ -1,6 +1,8 @@
-// Tabs over a list, from `{value, label, count?}`. They scroll sideways when they do not fit.
+// Tabs over a list, from `{value, label, count?}`. Those that do not fit scroll sideways on a phone,
+// and wrap where there is likely a mouse.
 import { ScrollView, StyleSheet } from 'react-native';
 import theme from '../../utils/theme';
+import { useWide } from '../../utils/useWide';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -10,7 +12,7 @@ const FilterTabs = ({ label, tabs, value, onChange }) => (
     role="tablist"
     aria-label={label}
     style={styles.bar}
-    contentContainerStyle={styles.tabs}
+    contentContainerStyle={[styles.tabs, useWide() && styles.wrapping]}
   >
     {tabs.map((tab) => {
       const selected = tab.value === value;
@@ -39,6 +41,7 @@ const styles = StyleSheet.create({
     borderBottomColor: theme.colors.divider,
   },
   tabs: { flexGrow: 1 },
+  wrapping: { flexShrink: 1, flexWrap: 'wrap' },
   tab: {
     flexGrow: 1,
     minHeight: theme.size.button,

@@ -5,10 +5,12 @@ import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
 import Disclosure from '../../../components/common/Disclosure';
 import Page from '../../../components/common/Page';
+import Stack from '../../../components/common/Stack';
 import Field from '../../../components/forms/Field';
 import Submit from '../../../components/forms/Submit';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSession } from '../../../hooks/useSession';
+import { useWide } from '../../../utils/useWide';
 import ScopeFields from '../jobs/ScopeFields';
 import ExtraFields from './ExtraFields';
 import { OPTIONAL_FIELDS, usesOptions } from './jobValues';
@@ -18,8 +20,12 @@ import SeatFields, { BLANK_SEAT } from './SeatFields';
 import TimeFields from './TimeFields';
 import WorkFields from './WorkFields';
 
+// Two fit side by side on a desktop.
+const COLUMN = 420;
+
 const JobForm = ({ form, job, children }) => {
   const { currency } = useSession();
+  const wide = useWide();
   const seats = useFieldArray({ control: form.control, name: 'extraSeats' });
   const [opened, setOpened] = useState(() => usesOptions(form.getValues()));
   const showsOptions = opened || OPTIONAL_FIELDS.some((name) => form.formState.errors[name]);
@@ -32,11 +38,11 @@ const JobForm = ({ form, job, children }) => {
 
   return (
     <Page
-      width="form"
+      width={wide ? 'page' : 'form'}
       footer={
         <>
           {children}
-          <Submit form={form} />
+          <Submit form={form} style={wide && { alignSelf: 'flex-end', minWidth: 240 }} />
         </>
       }
     >
@@ -45,48 +51,56 @@ const JobForm = ({ form, job, children }) => {
           <ScopeFields form={form} job={job} />
         </Card>
       )}
-      <WorkFields form={form} />
-      <PlaceFields form={form} />
-      <TimeFields form={form} onAddSeat={job ? undefined : addSeat} />
-      <Card title="Rates and notes" emoji="💵">
-        <Columns min={130}>
-          <Field
-            form={form}
-            name="billRate"
-            label="Bill rate"
-            required
-            kind="decimal"
-            hint={`${currency} an hour`}
-          />
-          <Field
-            form={form}
-            name="payRate"
-            label="Pay rate"
-            required
-            kind="decimal"
-            hint={`${currency} an hour`}
-          />
-        </Columns>
-        <Field
-          form={form}
-          name="notes"
-          label="Notes"
-          multiline
-          hint="For the provider who takes the job."
-        />
-      </Card>
+      <Columns min={COLUMN}>
+        <Stack>
+          <WorkFields form={form} />
+          <PlaceFields form={form} />
+        </Stack>
+        <Stack>
+          <TimeFields form={form} onAddSeat={job ? undefined : addSeat} />
+          <Card title="Rates and notes" emoji="💵">
+            <Columns min={130}>
+              <Field
+                form={form}
+                name="billRate"
+                label="Bill rate"
+                required
+                kind="decimal"
+                hint={`${currency} an hour`}
+              />
+              <Field
+                form={form}
+                name="payRate"
+                label="Pay rate"
+                required
+                kind="decimal"
+                hint={`${currency} an hour`}
+              />
+            </Columns>
+            <Field
+              form={form}
+              name="notes"
+              label="Notes"
+              multiline
+              hint="For the provider who takes the job."
+            />
+          </Card>
+        </Stack>
+      </Columns>
       <Disclosure label="More options" open={showsOptions} onChange={setOpened} />
       {showsOptions && (
-        <>
+        <Columns min={COLUMN}>
           <ExtraFields form={form} />
-          {job?.teamId && (
-            <Card>
-              <Field form={form} name="seatLabel" label="Seat name" />
-            </Card>
-          )}
-          {!job && <SeatFields form={form} seats={seats} />}
-          {!job && <RepeatFields form={form} />}
-        </>
+          <Stack>
+            {job?.teamId && (
+              <Card>
+                <Field form={form} name="seatLabel" label="Seat name" />
+              </Card>
+            )}
+            {!job && <SeatFields form={form} seats={seats} />}
+            {!job && <RepeatFields form={form} />}
+          </Stack>
+        </Columns>
       )}
     </Page>
   );

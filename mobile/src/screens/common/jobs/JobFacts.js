@@ -17,10 +17,30 @@ const credentialsOf = ({ requiredCredentialType, requiredCredentials = [] }) =>
 
 const dialable = (number) => `tel:${encodeURIComponent(number.replace(/[\s().-]/g, ''))}`;
 
+const RemoteCard = ({ job: { mode, address, joinLink } }) => {
+  const isLink = /^http/i.test(joinLink);
+  return (
+    <Card title={MODE_LABELS[mode]} emoji="🎧">
+      <Facts
+        rows={[
+          ["Consumer's town", address],
+          ['Join', joinLink],
+        ]}
+      />
+      {joinLink && (
+        <Button
+          variant="outline"
+          label={isLink ? 'Join the call' : 'Dial in'}
+          onPress={() => Linking.openURL(isLink ? joinLink : dialable(joinLink))}
+        />
+      )}
+    </Card>
+  );
+};
+
 const JobFacts = ({ job }) => {
   const { timeZone, currency } = useSession();
   const when = (instant) => instant && formatInstant(instant, timeZone);
-  const isLink = /^http/i.test(job.joinLink);
   return (
     <>
       <Card title="Details" emoji="📋">
@@ -35,28 +55,14 @@ const JobFacts = ({ job }) => {
             ['Pay rate', hourly(job.payRate, currency)],
             ['Checked in', when(job.checkInAt)],
             ['Checked out', when(job.checkOutAt)],
+            ['On arrival', isOnSite(job) && job.arrivalNotes],
             ['Notes', job.notes],
             ['Private notes', job.privateNotes],
           ]}
         />
       </Card>
-      <Card title={MODE_LABELS[job.mode]} emoji={isOnSite(job) ? '📍' : '🎧'}>
-        <Facts
-          rows={[
-            [isOnSite(job) ? 'Address' : "Consumer's town", job.address],
-            ['On arrival', job.arrivalNotes],
-            ['Join', job.joinLink],
-          ]}
-        />
-        {job.joinLink && (
-          <Button
-            variant="outline"
-            label={isLink ? 'Join the call' : 'Dial in'}
-            onPress={() => Linking.openURL(isLink ? job.joinLink : dialable(job.joinLink))}
-          />
-        )}
-        <Slot name="jobPlace" job={job} />
-      </Card>
+      {!isOnSite(job) && <RemoteCard job={job} />}
+      <Slot name="jobPlace" job={job} />
     </>
   );
 };

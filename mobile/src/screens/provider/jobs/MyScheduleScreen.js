@@ -32,7 +32,7 @@ const LostOffer = ({ offers: [offer, ...others] }) => (
     aside={<Pill status={offer.status} />}
     lines={[
       `${offer.assignment.reference} · ${formatSpan(offer.assignment, useSession().timeZone)}`,
-      others.length > 0 && `And ${countOf(others.length, 'more date')}`,
+      others.length > 0 && `And ${countOf(others.length, 'more offer')}`,
     ]}
   />
 );
