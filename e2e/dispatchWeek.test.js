@@ -61,7 +61,7 @@ test('a three-seat trial, with a Deaf interpreter beside two hearing ones', asyn
 test('a twice-weekly class for 15 weeks across a clock change, with a substitute for one date', async () => {
   const agency = await newAgency(server);
   const [regular, substitute] = await newProviders(agency, 2);
-  await bookedJob(agency, regular, { start: at('02-09 10:30'), end: at('02-09 12:00') });
+  await bookedJob(agency, substitute, { start: at('03-04 10:30'), end: at('03-04 12:00') });
   const admin = await atDesk(agency);
   await enterJob(admin, {
     Title: 'Biology 101',
@@ -76,10 +76,13 @@ test('a twice-weekly class for 15 weeks across a clock change, with a substitute
   await admin.sees('30 dates, from Tue 19 Jan');
   await admin.press('Save');
   await admin.press('Match');
-  await admin.within(substitute.name).sees('Can take 30 of 30 dates');
-  await admin.within(regular.name).sees('Can take 29 of 30 dates');
+  await admin.within(regular.name).sees('Can take 30 of 30 dates');
+  await admin.within(substitute.name).sees('Can take 29 of 30 dates');
+  await admin.within(substitute.name).sees(/^Not Thu 4 Mar: Overlaps/);
   await admin.tick(regular.name);
   await admin.press('Send 1 offer');
+  await admin.sees('Offers sent');
+  await bookedJob(agency, regular, { start: at('02-09 10:30'), end: at('02-09 12:00') });
 
   const phone = await open(regular);
   await phone.sees('Tue 9 Feb, 10:00–11:15 EST');

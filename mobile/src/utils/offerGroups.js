@@ -1,6 +1,6 @@
 // The provider's offers as they are shown: one card for each job, or for the dates of a series.
 import { offerStatusAt, WITHDRAWAL_REASONS } from '#domain/assignments/offers.js';
-import { groupBy, indexBy } from '#domain/records.js';
+import { groupBy } from '#domain/records.js';
 
 // A lost offer shows no series, but the dates of one are lost together.
 const cardKey = ({ id, status, assignment, sentAt, withdrawnReason }) => {
@@ -10,9 +10,7 @@ const cardKey = ({ id, status, assignment, sentAt, withdrawnReason }) => {
 
 /** Takes offers newest first, and gives `{id, isOpen, offers}` in that order, each by date. */
 export const groupOffers = (offers, now) => {
-  const latest = indexBy([...offers].reverse(), 'assignmentId');
   const current = offers
-    .filter((offer) => latest.get(offer.assignmentId) === offer)
     .map((offer) => ({ ...offer, status: offerStatusAt(offer, now) }))
     .map((offer) => ({ ...offer, key: cardKey(offer) }));
   return [...groupBy(current, 'key')].map(([id, group]) => ({

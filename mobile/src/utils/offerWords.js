@@ -8,6 +8,7 @@ export const offerProgress = ({ status, seenAt }) => {
 
 export const WITHDRAWAL_REASONS_FOR_ADMINS = {
   taken: 'Someone else got the job',
+  assigned: 'Assigned to them directly',
   changed: 'The job changed',
   cancelled: 'The job was cancelled',
   ineligible: 'No longer eligible',

@@ -7,6 +7,7 @@ import Tag from '../common/Tag';
 const tagsOf = (job) =>
   [
     job.atRiskReason && { label: 'At risk', tone: 'danger' },
+    job.duringTimeOff && { label: 'During time off', tone: 'warning' },
     job.urgent && { label: 'Urgent', tone: 'danger' },
     job.awaitingAcknowledgement && { label: 'Change not acknowledged', tone: 'warning' },
     job.correctionRequest && { label: 'Correction requested', tone: 'warning' },

@@ -14,11 +14,7 @@ const Touchable = ({ role = 'button', onPress, disabled, style, ...props }) => (
     disabled={disabled}
     onPress={() => onPress()}
     onKeyDown={role === 'button' || disabled ? undefined : pressOnSpace(onPress)}
-    style={({ pressed, hovered }) => [
-      style,
-      hovered && { opacity: 0.97 },
-      pressed && { opacity: 0.7 },
-    ]}
+    style={({ pressed }) => [style, pressed && { opacity: 0.7 }]}
     {...props}
   />
 );

@@ -1,6 +1,7 @@
 // Why a provider does or does not suit a job: a line per rule, then what ranks them.
 import { formatKm } from '#domain/geo/distance.js';
-import { formatDuration, formatHours } from '#domain/time/format.js';
+import { localDate } from '#domain/time/calendar.js';
+import { formatDay, formatDuration, formatHours } from '#domain/time/format.js';
 import theme from '../../utils/theme';
 import Emoji from '../common/Emoji';
 import Row from '../common/Row';
@@ -66,7 +67,13 @@ const MatchFacts = ({ match, dateCount, timeZone }) => (
         <Tag key={tag.label} {...tag} />
       ))}
     </Row>
-    {[legWords('Before', match.before, timeZone), legWords('After', match.after, timeZone)]
+    {[
+      legWords('Before', match.before, timeZone),
+      legWords('After', match.after, timeZone),
+      ...(match.missedDates ?? []).map(
+        ({ start, reason }) => `Not ${formatDay(localDate(start, timeZone))}: ${reason}`,
+      ),
+    ]
       .filter(Boolean)
       .map((words) => (
         <Text key={words} variant="small" muted>

@@ -25,6 +25,7 @@ const NEXT_ACTIONS = {
   'everyone-declined': MATCH,
   'nobody-left': MATCH,
   unfilled: MATCH,
+  'time-off': { label: 'Reassign', screen: 'Match', tone: 'warning' },
   unacknowledged: CONTACT,
   'correction-requested': { label: 'Review', screen: 'Assignment', tone: 'info' },
   'overdue-check-out': SET_TIMES,

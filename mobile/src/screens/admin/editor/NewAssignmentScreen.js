@@ -2,7 +2,7 @@
 import { bookingSchema } from '#domain/assignments/schemas.js';
 import Loaded from '../../../components/common/Loaded';
 import { useAssignment, useBookJob } from '../../../hooks/useAssignments';
-import { useRecord } from '../../../hooks/useServerData';
+import { useClient } from '../../../hooks/useClients';
 import { useToday } from '../../../hooks/useNow';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
@@ -34,7 +34,7 @@ const Copy = ({ id, ...props }) => {
 };
 
 const ForClient = ({ id, blank, ...props }) => (
-  <Loaded query={useRecord(`/clients/${id}`, { live: ['client'] })}>
+  <Loaded query={useClient(id)}>
     {(client) => <Booking defaultValues={{ ...blank, ...clientValues(client) }} {...props} />}
   </Loaded>
 );
