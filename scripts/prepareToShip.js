@@ -3,7 +3,8 @@
 import { execSync } from 'node:child_process';
 
 const { INIT_CWD, npm_command: command } = process.env;
-const isPlainInstall = !['pack', 'publish'].includes(command) && INIT_CWD?.startsWith(process.cwd());
+const isPlainInstall =
+  !['pack', 'publish'].includes(command) && INIT_CWD?.startsWith(process.cwd());
 
 // `npm pack` prints the archive's name, and scripts read it, so the build talks on standard error.
 if (!isPlainInstall) execSync('npm run -s build', { stdio: ['ignore', 2, 2] });
