@@ -37,7 +37,7 @@ const ROUTING_TILES = process.env.ROUTING_TILES_FOR_TESTS;
     await driver.sees('ETA 08:36, 24 min before the start');
     for (const [index, step] of route.steps.slice(0, -1).entries()) {
       await driver.moveTo(midway(route, index));
-      await driver.sees(`Now: ${step.instruction}`);
+      await driver.sees(`Current step: ${step.instruction}`);
       // Once in the banner, and once in the steps ahead.
       expect(await driver.text(route.steps[index + 1].instruction).count()).toBe(2);
       if (index === 3) {
@@ -46,7 +46,7 @@ const ROUTING_TILES = process.env.ROUTING_TILES_FOR_TESTS;
       }
     }
     await driver.moveTo(route.polyline.at(-1));
-    await driver.seesNo(/^Now:/);
+    await driver.seesNo(/^Current step:/);
     await driver.sees(`Arrive at ${CLINIC.address}`);
     expect(driver.asked).toHaveLength(1);
   });
@@ -54,16 +54,18 @@ const ROUTING_TILES = process.env.ROUTING_TILES_FOR_TESTS;
   test('30 m off the line does not re-route, and 80 m off re-routes once', async () => {
     const { provider, job, route, routeFrom } = await setUp();
     const driver = await setOut(open, provider, job);
-    await driver.sees('Now: Drive south');
+    await driver.sees('Current step: Drive south');
     // Eastern Avenue runs due west.
     const onEastern = midway(route, 3);
     await driver.moveTo(northOf(onEastern, -30));
-    await driver.sees('Now: Turn left onto Eastern Avenue');
+    await driver.sees('Current step: Turn left onto Eastern Avenue');
     await sleep(REROUTE_PAUSE_MS + 500);
     expect(driver.asked).toHaveLength(1);
 
     await driver.moveTo(northOf(onEastern, -80));
-    await driver.sees(`Now: ${(await routeFrom(northOf(onEastern, -80))).steps[0].instruction}`);
+    await driver.sees(
+      `Current step: ${(await routeFrom(northOf(onEastern, -80))).steps[0].instruction}`,
+    );
     for (const meters of [-82, -78, -85]) {
       await driver.moveTo(northOf(onEastern, meters));
       await sleep(REROUTE_PAUSE_MS / 2);

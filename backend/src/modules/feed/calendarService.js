@@ -1,5 +1,5 @@
 // The iCalendar file behind a feed's address.
-import ical, { ICalEventStatus, ICalEventTransparency } from 'ical-generator';
+import ical, { foldLines, ICalEventStatus, ICalEventTransparency } from 'ical-generator';
 import { isOnSite } from '#domain/assignments/kinds.js';
 import { found } from '#domain/problems.js';
 import { indexBy, pick } from '#domain/records.js';
@@ -9,6 +9,8 @@ import { publicAddress } from '../appSettings/publicAddress.js';
 
 const PAST_DAYS = 60;
 const REFRESH_SECONDS = 15 * 60;
+const LINE_BYTES = 75;
+const END = 'END:VCALENDAR';
 const EVENT_FIELDS = ['reference', 'start', 'end', 'revision'];
 
 /** Keeps a returned or reassigned job in its last holder's calendar, as it stood then. */
@@ -69,14 +71,20 @@ const eventOf = (job, feed, { now, settings }) => ({
       }),
 });
 
+const folded = (line) => (Buffer.byteLength(line) > LINE_BYTES ? foldLines(line) : line);
+
 export const calendarText = async (ctx, secret) => {
   const feed = await findFeed(ctx.db, secret);
   const jobs = await jobsOf(ctx.db, feed, addHours(ctx.now, -PAST_DAYS * 24));
-  return ical({
+  const calendar = ical({
     // The library writes the name as it is, so a line break would start a property.
     name: feed.agencyName.replace(/\s+/g, ' '),
     prodId: { company: 'Interpreter Scheduling', product: 'Calendar feed' },
     ttl: REFRESH_SECONDS,
-    events: [...jobs.values()].map((job) => eventOf(job, feed, ctx)),
-  }).toString();
+  });
+  // The calendar's own toString folds every line at great cost, so it is given no events.
+  const head = calendar.toString().slice(0, -END.length);
+  const events = [...jobs.values()].map((job) => calendar.createEvent(eventOf(job, feed, ctx)));
+  const lines = events.flatMap((event) => event.toString().trimEnd().split('\r\n'));
+  return head + [...lines.map(folded), END, ''].join('\r\n');
 };

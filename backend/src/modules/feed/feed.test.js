@@ -65,6 +65,9 @@ test("it holds only the provider's jobs, and their address only on request", asy
 
   await provider.patch('/me/calendar-feed', { includeAddress: true });
   expect(await eventsOf(feed)).toMatchObject([{ location: address }]);
+  const text = await textOf(feed);
+  expect(text).toMatch(/\r\nBEGIN:VEVENT\r\n.*\r\nEND:VEVENT\r\nEND:VCALENDAR\r\n$/s);
+  expect(text.split('\r\n').filter((line) => Buffer.byteLength(line) > 75)).toEqual([]);
   await assign(admin, job, (await newProviders(admin, 1))[0]);
   expect(await textOf(feed)).not.toMatch(/Caton/);
 });

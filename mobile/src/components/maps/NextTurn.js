@@ -9,17 +9,17 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 
 const ARROWS = {
-  'sharp left': '↙',
-  left: '←',
-  'slight left': '↖',
-  'slight right': '↗',
-  right: '→',
-  'sharp right': '↘',
-  uturn: '↓',
+  'sharp left': '↙️',
+  left: '⬅️',
+  'slight left': '↖️',
+  'slight right': '↗️',
+  right: '➡️',
+  'sharp right': '↘️',
+  uturn: '↩️',
   arrive: '🏁',
 };
 
-export const arrowOf = ({ turn }) => ARROWS[turn] ?? '↑';
+export const arrowOf = ({ turn }) => ARROWS[turn] ?? '⬆️';
 
 const NextTurn = ({ route, progress: { stepIndex, metersToNextStep } }) => {
   const [current, next] = route.steps.slice(stepIndex);
@@ -34,9 +34,7 @@ const NextTurn = ({ route, progress: { stepIndex, metersToNextStep } }) => {
   return (
     <Stack gap="sm" style={styles.banner}>
       <Row gap="md">
-        <Emoji size={40} color={theme.colors.onSolid}>
-          {route.approximate && next ? '🧭' : arrowOf(leading)}
-        </Emoji>
+        <Emoji size={40}>{route.approximate && next ? '🧭' : arrowOf(leading)}</Emoji>
         <Stack gap="xs" grow>
           {leading === next && (
             <Text variant="strong" style={styles.words}>
@@ -54,7 +52,7 @@ const NextTurn = ({ route, progress: { stepIndex, metersToNextStep } }) => {
       </Row>
       {next && (
         <Text style={styles.words}>
-          {leading === next ? `Now: ${current.instruction}` : `Then: ${next.instruction}`}
+          {leading === next ? `Current step: ${current.instruction}` : `Then: ${next.instruction}`}
         </Text>
       )}
     </Stack>

@@ -60,7 +60,9 @@ export const StepsAhead = ({ route, progress }) => {
 };
 
 const Guidance = ({ job, position, route, progress, offRoute, unanswered }) => {
-  const nextTurnAt = route.polyline[route.steps[progress.stepIndex + 1]?.startIndex];
+  const [current, next] = route.steps.slice(progress.stepIndex);
+  // Dropping the steps that are done lets the sketch close in on the job.
+  const rest = { ...route, polyline: route.polyline.slice(next ? current.startIndex : -2) };
   return (
     <>
       {offRoute ? (
@@ -79,9 +81,9 @@ const Guidance = ({ job, position, route, progress, offRoute, unanswered }) => {
         {!progress.arrived && <Outlook job={job} route={route} progress={progress} />}
         <SiteMap
           site={job}
-          route={route}
+          route={rest}
           position={position}
-          ahead={[nextTurnAt ?? job]}
+          ahead={[next ? route.polyline[next.startIndex] : job]}
           tiles={useMapTiles()}
           height={useWide() ? 340 : 220}
         />
