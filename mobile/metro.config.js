@@ -1,7 +1,10 @@
 const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const config = getDefaultConfig(__dirname);
+// Sentry's version marks each bundle, so that a report finds its uploaded source map.
+const config = process.env.SENTRY_URL
+  ? require('@sentry/react-native/metro').getSentryExpoConfig(__dirname)
+  : getDefaultConfig(__dirname);
 const root = join(__dirname, '..');
 
 // The app shares domain/ with the server, under the same name.

@@ -11,7 +11,7 @@ export const useInbox = (unread) =>
 export const useUnreadCount = () => useRecord('/notifications/unread', INBOX).data?.unread ?? 0;
 
 /** Takes one of `{ids}`, `{recordId}` and `{upToId}`. */
-export const useMarkSeen = () =>
+export const useMarkRead = () =>
   useWrite((data) => ({ url: '/notifications/seen', data }), { changes: ['notification'] });
 
 export const useCalendarFeed = () => useRecord(FEED_URL, { live: ['calendarFeed'], saved: true });

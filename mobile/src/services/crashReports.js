@@ -3,11 +3,12 @@ import { scrubReport } from '#domain/crashReport.js';
 import { loadSentry } from './loadSentry';
 
 // The others collect addresses, taps, console lines and sessions.
-const ERROR_CATCHERS = [
+const KEPT_INTEGRATIONS = [
   'ReactNativeErrorHandlers',
   'GlobalHandlers',
   'RewriteFrames',
   'ReactNativeInfo',
+  'SdkInfo',
   'Dedupe',
 ];
 const MOST_WAITING = 5;
@@ -31,7 +32,7 @@ export const startCrashReports = async (dsn, version) => {
     sendClientReports: false,
     enableAutoSessionTracking: false,
     maxBreadcrumbs: 0,
-    integrations: (all) => all.filter(({ name }) => ERROR_CATCHERS.includes(name)),
+    integrations: (all) => all.filter(({ name }) => KEPT_INTEGRATIONS.includes(name)),
     beforeSend: scrubReport,
   });
   sentry = library;

@@ -1,5 +1,6 @@
 // The browser's position. expo-location's web version reports no errors from a watch, and can stop
 // the wrong one.
+import { toast } from './toast';
 
 export const HOW_TO_ALLOW = isSecureContext
   ? "Allow location in the browser's settings for this site, beside its address, to get directions."
@@ -7,8 +8,10 @@ export const HOW_TO_ALLOW = isSecureContext
 
 let hasAsked = false;
 
+const queryPermission = () => navigator.permissions?.query({ name: 'geolocation' });
+
 export const watchPosition = async (report, { precise }) => {
-  const permission = await navigator.permissions?.query({ name: 'geolocation' });
+  const permission = await queryPermission();
   let watchId;
   const start = () => {
     navigator.geolocation.clearWatch(watchId);
@@ -31,6 +34,8 @@ export const watchPosition = async (report, { precise }) => {
   };
 };
 
-export const askForPosition = async () => {
+export const askForPosition = async ({ insist }) => {
   hasAsked = true;
+  if (insist && (await queryPermission())?.state === 'denied')
+    toast('The browser has blocked location', { message: HOW_TO_ALLOW, tone: 'warning' });
 };

@@ -78,7 +78,7 @@ const Drawing = ({ site, route, position, width, height }) => {
         <Stroke key={index} from={from} to={to} />
       ))}
       <Mark at={pointOf(site)} tone="danger" label="Job" above={siteIsNorth} />
-      <Mark at={pointOf(position)} tone="info" label="You" above={!siteIsNorth} />
+      <Mark at={pointOf(position)} tone="info" label={position.label} above={!siteIsNorth} />
     </>
   );
 };

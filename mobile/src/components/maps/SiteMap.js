@@ -4,7 +4,7 @@ import StreetMap from './StreetMap';
 
 /** `ahead` is the stretch of the route to keep in view; by default, the whole way. */
 const SiteMap = ({ site, route, position, ahead = [site], tiles, height }) => {
-  const scene = { site, route, position, height };
+  const scene = { site, route, height, position: position && { label: 'You', ...position } };
   return (
     <StreetMap
       {...scene}

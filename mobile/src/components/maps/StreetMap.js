@@ -41,7 +41,11 @@ const PhoneMap = ({ site, route, position, inView }) => {
       )}
       <Marker coordinate={coordinateOf(site)} title="Job" />
       {position && (
-        <Marker coordinate={coordinateOf(position)} title="You" pinColor={theme.tones.info.solid} />
+        <Marker
+          coordinate={coordinateOf(position)}
+          title={position.label}
+          pinColor={theme.tones.info.solid}
+        />
       )}
     </MapView>
   );

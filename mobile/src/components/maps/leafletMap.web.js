@@ -48,7 +48,7 @@ export const createLeafletMap = (element, tileUrl, onNoTiles) => {
         );
       }
       dot(site, 'danger', 'Job').addTo(marks);
-      if (position) dot(position, 'info', 'You').addTo(marks);
+      if (position) dot(position, 'info', position.label).addTo(marks);
     },
     remove: () => {
       sizeWatcher.disconnect();

@@ -1,4 +1,4 @@
-import LocationCard from '../../screens/common/directions/LocationCard';
+import JobPlace from '../../screens/common/directions/JobPlace';
 import DirectionsButton from '../../screens/provider/directions/DirectionsButton';
 import DirectionsScreen from '../../screens/provider/directions/DirectionsScreen';
 
@@ -14,6 +14,6 @@ export default {
   ],
   slots: {
     jobActions: [{ component: DirectionsButton, role: 'provider' }],
-    jobPlace: [{ component: LocationCard }],
+    jobPlace: [{ component: JobPlace }],
   },
 };

@@ -7,7 +7,7 @@ import FilterTabs from '../../../components/common/FilterTabs';
 import ListRow from '../../../components/common/ListRow';
 import PagedList from '../../../components/common/PagedList';
 import Pill from '../../../components/common/Pill';
-import { useInbox, useMarkSeen, useUnreadCount } from '../../../hooks/useInbox';
+import { useInbox, useMarkRead, useUnreadCount } from '../../../hooks/useInbox';
 import { useOpenRecord } from '../../../hooks/useOpenRecord';
 import { useSession } from '../../../hooks/useSession';
 import NoticePrompt from './NoticePrompt';
@@ -19,7 +19,7 @@ const InboxScreen = () => {
   const [filter, setFilter] = useState('all');
   const inbox = useInbox(filter === 'unread');
   const unread = useUnreadCount();
-  const [markOne, markAll] = [useMarkSeen(), useMarkSeen()];
+  const [markOne, markAll] = [useMarkRead(), useMarkRead()];
   const openRecord = useOpenRecord();
   const { timeZone } = useSession();
 
@@ -31,6 +31,7 @@ const InboxScreen = () => {
   return (
     <PagedList
       list={inbox}
+      width="form"
       header={
         <>
           <NoticePrompt />

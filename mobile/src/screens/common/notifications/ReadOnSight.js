@@ -2,11 +2,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useAppActive } from '../../../hooks/useAppActive';
-import { useMarkSeen, useUnreadCount } from '../../../hooks/useInbox';
+import { useMarkRead, useUnreadCount } from '../../../hooks/useInbox';
 
 const ReadOnSight = ({ job }) => {
   const unread = useUnreadCount();
-  const { send, offline } = useMarkSeen();
+  const { send, offline } = useMarkRead();
   const [focused, active] = [useIsFocused(), useAppActive()];
   // Nobody asked for this, so a failure needs no toast: the notification just stays unread.
   const markSeen = useEffectEvent(() => send({ recordId: job.id }).catch(() => {}));

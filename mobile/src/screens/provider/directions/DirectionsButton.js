@@ -9,6 +9,7 @@ const DirectionsButton = ({ job }) => {
   if (!isOnSite(job) || !isBooked(job)) return null;
   return (
     <Button
+      small
       grow
       variant="outline"
       label="Directions"

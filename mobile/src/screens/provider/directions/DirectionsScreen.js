@@ -7,11 +7,12 @@ import Facts from '../../../components/common/Facts';
 import Loaded from '../../../components/common/Loaded';
 import Notice from '../../../components/common/Notice';
 import Page from '../../../components/common/Page';
-import Destination from '../../../components/maps/Destination';
+import Text from '../../../components/common/Text';
+import PinNotice from '../../../components/maps/PinNotice';
+import { useAssignment } from '../../../hooks/useAssignments';
 import { useGuidance } from '../../../hooks/useGuidance';
 import { usePosition } from '../../../hooks/usePosition';
 import { useScreenAwake } from '../../../hooks/useScreenAwake';
-import { useRecord } from '../../../hooks/useServerData';
 import { HOW_TO_ALLOW } from '../../../services/position';
 import AddressButtons from '../../common/directions/AddressButtons';
 import Guidance, { StepsAhead } from './Guidance';
@@ -47,9 +48,11 @@ const Directions = ({ job }) => {
         <Notice alert title={position ? 'Finding the route…' : 'Finding where you are…'} />
       )}
       <Card title="Destination" emoji="📍">
-        <Destination job={job}>
-          {Boolean(job.arrivalNotes) && <Facts rows={[['On arrival', job.arrivalNotes]]} />}
-        </Destination>
+        <Text variant="strong" selectable>
+          {job.address}
+        </Text>
+        {Boolean(job.arrivalNotes) && <Facts rows={[['On arrival', job.arrivalNotes]]} />}
+        <PinNotice job={job} />
         <AddressButtons job={job} />
       </Card>
       {guidance && <StepsAhead {...guidance} />}
@@ -65,12 +68,7 @@ const whyNotToTravel = (job) => {
 
 const DirectionsScreen = ({ route, navigation }) => (
   <Page width="form">
-    <Loaded
-      query={useRecord(`/assignments/${route.params.id}`, {
-        live: [`assignment:${route.params.id}`],
-        saved: true,
-      })}
-    >
+    <Loaded query={useAssignment(route.params.id)}>
       {(job) =>
         whyNotToTravel(job) ? (
           <EmptyState emoji="🛑" title={whyNotToTravel(job)} message="There is no need to travel.">
