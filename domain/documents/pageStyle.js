@@ -34,7 +34,7 @@ export const PAGE_STYLE = html`<style>
   .issuer { font-size: 13pt; font-weight: bold; }
   .stamp { padding: 3pt 10pt; border: 1.5pt solid black; font-weight: bold; text-transform: uppercase; }
   .facts { display: flex; flex-wrap: wrap; gap: 10pt 24pt; margin: 14pt 0; break-inside: avoid; }
-  .facts > div { flex: 1 1 0; min-width: 80pt; }
+  .facts > div { flex: 1 1 auto; max-width: 100%; }
   .facts dd { margin: 0; white-space: pre-line; }
   dt, th { font-size: 8pt; font-weight: bold; letter-spacing: 0.04em; text-transform: uppercase; }
   dt, .muted { color: dimgray; }
@@ -54,6 +54,7 @@ export const PAGE_STYLE = html`<style>
   }
   @media screen and (max-width: 480px) {
     th, td, .figure { padding-inline: 0 5pt; font-size: 8pt; }
+    h1 { font-size: 15pt; }
     .unbroken { white-space: normal; }
   }
 </style>`;

@@ -15,21 +15,21 @@ const actualTime = ({ start, checkInAt, checkOutAt }, timeZone) => {
   return (isSameDay ? formatHours : formatSpan)({ start: checkInAt, end: checkOutAt }, timeZone);
 };
 
-/** The muted lines under a line's description. `reference` is that of the job an extra line names. */
-export const notesOf = (line, timeZone, reference) => {
-  const { kind, job } = line;
-  const join = (...parts) => parts.filter(Boolean).join(' · ');
-  if (isExtra(line)) return [join(LINE_LABELS[kind], reference)];
-  if (kind === 'minimum') return [job.reference];
-  return [
-    join(job.reference, job.clientReference ?? job.clientName, job.noShow && 'No-show'),
-    `Booked ${formatSpan(job, timeZone)}`,
-    kind === 'service'
-      ? `Actual ${actualTime(job, timeZone)}`
-      : `Cancelled ${formatInstant(job.cancelledAt, timeZone)}`,
-  ];
+const sourceOf = (line, reference) => {
+  const { job } = line;
+  const parts = isExtra(line)
+    ? [LINE_LABELS[line.kind], reference]
+    : [job.reference, job.clientReference ?? job.clientName, job.noShow && 'No-show'];
+  return parts.filter(Boolean).join(' · ');
 };
 
+const timesOf = ({ kind, job }, timeZone) =>
+  `Booked ${formatSpan(job, timeZone)}\n` +
+  (kind === 'service'
+    ? `Actual ${actualTime(job, timeZone)}`
+    : `Cancelled ${formatInstant(job.cancelledAt, timeZone)}`);
+
+/** `reference` is that of the job which an extra line names. */
 const LineDetails = ({ line, timeZone, reference }) => (
   <Stack gap="xs">
     <Row spread align="flex-start">
@@ -38,17 +38,22 @@ const LineDetails = ({ line, timeZone, reference }) => (
         {formatFigure(line.amount)}
       </Text>
     </Row>
-    <Row wrap spread align="flex-end">
+    <Row spread align="flex-start">
       <Text variant="small" muted>
-        {notesOf(line, timeZone, reference).join('\n')}
+        {sourceOf(line, reference)}
       </Text>
-      <Row gap="xs" style={{ marginLeft: 'auto' }}>
+      <Row gap="xs">
         <Text variant="small">{formatQuantity(line)}</Text>
         <Text variant="small" muted>
           × {formatFigure(line.unitPrice)}
         </Text>
       </Row>
     </Row>
+    {['service', 'cancellation'].includes(line.kind) && (
+      <Text variant="small" muted>
+        {timesOf(line, timeZone)}
+      </Text>
+    )}
     {line.flag && (
       <Row>
         <Tag

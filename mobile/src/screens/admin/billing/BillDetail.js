@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { reasonSchema } from '#domain/assignments/holding.js';
 import { billDocument, dayOf, formatPeriod } from '#domain/billing/documents.js';
 import { countOf } from '#domain/words.js';
-import ListWithBar from '../../../components/billing/ListWithBar';
+import PagedList from '../../../components/common/PagedList';
 import TotalRow from '../../../components/billing/TotalRow';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -67,13 +67,13 @@ const BillDetail = ({ id }) => {
   return (
     <Loaded query={query}>
       {(bill) => (
-        <ListWithBar
+        <PagedList
           list={query}
           items={bill.lines}
           keyOf={({ assignmentId, kind }) => assignmentId + kind}
           header={<Summary bill={bill} />}
           renderItem={(line) => <LineCard line={line} timeZone={bill.timeZone} />}
-          bar={<TotalRow {...bill} label={`Total for ${countOf(bill.jobCount, 'job')}`} />}
+          footer={<TotalRow {...bill} label={`Total for ${countOf(bill.jobCount, 'job')}`} />}
         />
       )}
     </Loaded>

@@ -94,7 +94,7 @@ const InvoiceReviewScreen = ({ route, navigation }) => {
           </Stack>
         )
       }
-      bar={
+      footer={
         ticked.length > 0 && (
           <>
             <Text variant="strong">

@@ -44,7 +44,7 @@ const ExtraLineDialog = ({ line, jobOptions, onDone, onClose }) => {
           name="assignmentId"
           as={Select}
           label="For job"
-          any="No one job"
+          any="None in particular"
           options={jobOptions}
         />
       )}

@@ -1,7 +1,7 @@
 // One invoice with its lines, for its provider or an admin.
 import { dayOf, invoiceDocument } from '#domain/billing/documents.js';
 import { referencesOf } from '#domain/billing/lines.js';
-import ListWithBar from '../../../components/billing/ListWithBar';
+import PagedList from '../../../components/common/PagedList';
 import TotalRow from '../../../components/billing/TotalRow';
 import Card from '../../../components/common/Card';
 import EmptyState from '../../../components/common/EmptyState';
@@ -49,7 +49,7 @@ const InvoiceDetail = ({ id, onDeleted }) => {
     const { status, number, lines, timeZone } = invoice;
     const references = referencesOf(lines);
     return (
-      <ListWithBar
+      <PagedList
         list={query}
         items={lines}
         header={<Summary invoice={invoice} />}
@@ -57,7 +57,7 @@ const InvoiceDetail = ({ id, onDeleted }) => {
         renderItem={(line) => (
           <LineCard {...{ line, timeZone }} reference={references.get(line.assignmentId)} />
         )}
-        bar={
+        footer={
           <>
             <TotalRow {...invoice} />
             {isAdmin && <ReviewButtons ids={[id]} status={status} subject={number} />}

@@ -1,6 +1,6 @@
 // Invoices under status tabs, with the chosen one beside them where there is room.
 import { useNavigation } from '@react-navigation/native';
-import ListWithBar from '../../../components/billing/ListWithBar';
+import PagedList from '../../../components/common/PagedList';
 import Row from '../../../components/common/Row';
 import SplitView from '../../../components/common/SplitView';
 import FilterTabs from '../../../components/common/FilterTabs';
@@ -29,7 +29,7 @@ const InvoiceList = ({ statuses, filters, onStatus, above, tools, renderRow, ...
         <InvoiceDetail id={id} onDeleted={() => navigation.setParams({ selected: undefined })} />
       )}
     >
-      <ListWithBar
+      <PagedList
         {...listProps}
         header={
           <>

@@ -10,6 +10,7 @@ const ThreadButton = ({ providerId, about, label }) => {
   const id = useThreadIdOf(providerId);
   return (
     <Button
+      small
       grow
       variant="outline"
       emoji="💬"

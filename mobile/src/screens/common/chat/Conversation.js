@@ -1,5 +1,6 @@
 // One thread. It can be written in even when its history could not be loaded.
 import { StyleSheet, View } from 'react-native';
+import ArrivalNotice from '../../../components/chat/ArrivalNotice';
 import Composer from '../../../components/chat/Composer';
 import AboveKeyboard from '../../../components/common/AboveKeyboard';
 import Button from '../../../components/common/Button';
@@ -32,7 +33,7 @@ const Subject = ({ id, onRemove }) => {
 
 /** `about` is the job that the next message refers to; `onAboutDone` lets go of it. */
 const Conversation = ({ id, about, onAboutDone }) => {
-  const { isAdmin, agency } = useSession();
+  const { user, isAdmin, agency } = useSession();
   const query = useThread(id);
   const thread = query.data;
   const { list, messages, outbox, send } = useMessages(id);
@@ -72,6 +73,7 @@ const Conversation = ({ id, about, onAboutDone }) => {
           </Loaded>
         )}
       </View>
+      <ArrivalNotice message={list.items[0]} readerId={user?.id} isLoaded={Boolean(list.data)} />
       <View style={styles.foot}>
         <Stack gap="xs" style={styles.column}>
           {about && <Subject id={about} onRemove={onAboutDone} />}
