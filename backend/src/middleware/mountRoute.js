@@ -5,7 +5,8 @@
 //   upload        {maxMb}, for a multipart field named "file"
 //   prepare       (ctx, input), for slow work before the transaction; gives `input.prepared`
 //   handle        (ctx, input), which returns the reply; in a transaction unless the method is GET
-//   transaction   false, where the handler opens its own through `input.runtime`
+//   transaction   false, where the handler opens its own through `input.runtime`;
+//                 `input.once(ctx, work)` then honours an Idempotency-Key
 //   status        the reply's, when it is not 200
 import { z } from 'zod';
 import { parseFields, recordId } from '#domain/fields.js';
@@ -51,13 +52,14 @@ export const mountRoute = (app, runtime, route) => {
       file: request.file,
       ip: request.ip,
       runtime,
+      once: (ctx, work) => onlyOnce(ctx, request, input, work),
     };
     input.prepared = await route.prepare?.(runtime.read(caller), input);
 
     const reply = await (route.method === 'get' || route.transaction === false
       ? route.handle(runtime.read(caller), input)
       : runtime.write(route.access === SIGNED_IN ? { session: caller.session } : caller, (ctx) =>
-          onlyOnce(ctx, request, input, () => route.handle(ctx, input)),
+          input.once(ctx, () => route.handle(ctx, input)),
         ));
 
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');
