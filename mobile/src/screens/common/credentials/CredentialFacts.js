@@ -1,0 +1,67 @@
+// A credential's document beside its fields. Children go under the fields.
+import { useState } from 'react';
+import { verificationWords } from '#domain/credentials/report.js';
+import { STATE_NAMES } from '#domain/credentials/states.js';
+import { formatDate } from '#domain/time/format.js';
+import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
+import Columns from '../../../components/common/Columns';
+import Facts from '../../../components/common/Facts';
+import Stack from '../../../components/common/Stack';
+import Text from '../../../components/common/Text';
+import { useToday } from '../../../hooks/useNow';
+import { useSession } from '../../../hooks/useSession';
+import { expiryOf } from '../../../utils/credentialLook';
+import { useWide } from '../../../utils/useWide';
+import DocumentPane from '../documents/DocumentPane';
+import DocumentViewer from '../documents/DocumentViewer';
+
+const PANE_HEIGHT = { wide: 400, narrow: 260 };
+
+const CredentialFacts = ({ credential, children }) => {
+  const { timeZone } = useSession();
+  const [viewing, setViewing] = useState(false);
+  const height = PANE_HEIGHT[useWide() ? 'wide' : 'narrow'];
+  const expiry = expiryOf(credential, useToday());
+  const { file, typeName, type, issuedOn } = credential;
+  return (
+    <Columns min={330}>
+      <Card title="Document" emoji="📎">
+        {file ? (
+          <DocumentPane key={file.url} {...{ file, height }} title={typeName}>
+            <Button small variant="outline" label="Enlarge" onPress={() => setViewing(true)} />
+          </DocumentPane>
+        ) : (
+          <Text muted>No document is attached.</Text>
+        )}
+        {viewing && file && (
+          <DocumentViewer file={file} title={typeName} onClose={() => setViewing(false)} />
+        )}
+      </Card>
+      <Stack>
+        <Card title="Details" emoji="🪪">
+          <Facts
+            rows={[
+              ['Entered as', type !== typeName && type],
+              ['Language', credential.languageName],
+              ['State', STATE_NAMES[credential.state]],
+              ['Number', credential.number],
+              ['Issuer', credential.issuer],
+              ['Issued', issuedOn && formatDate(issuedOn)],
+              [
+                'Expiry',
+                <Text key="expiry" tone={expiry.tone}>
+                  {expiry.words}
+                </Text>,
+              ],
+              ['Review', credential.verifiedAt && verificationWords(credential, timeZone)],
+            ]}
+          />
+        </Card>
+        {children}
+      </Stack>
+    </Columns>
+  );
+};
+
+export default CredentialFacts;
