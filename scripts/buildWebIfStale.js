@@ -14,9 +14,10 @@ const filesUnder = (folder) =>
     .map((entry) => join(entry.parentPath, entry.name));
 
 const sources = [
-  ...['domain', 'mobile/src', 'mobile/public'].flatMap(filesUnder),
+  ...['domain', 'mobile/src', 'mobile/public', 'mobile/assets'].flatMap(filesUnder),
   ...['index.js', 'app.config.js', 'metro.config.js'].map((name) => join('mobile', name)),
   'package-lock.json',
+  'scripts/serviceWorker.js',
 ].sort();
 const fingerprint = sources
   .reduce((hash, file) => hash.update(file).update(readFileSync(file)), createHash('sha256'))
@@ -30,5 +31,7 @@ if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== fingerprint) {
     stdio: 'inherit',
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: '1' },
   });
+  const { writeServiceWorker } = await import('./serviceWorker.js');
+  await writeServiceWorker(OUTPUT);
   writeFileSync(STAMP, fingerprint);
 }

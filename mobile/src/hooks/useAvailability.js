@@ -1,4 +1,7 @@
 // A provider's availability and calendar. Without `providerId` they are the caller's own.
+import { addDays, startOfWeek } from '#domain/time/calendar.js';
+import { MINUTE_MS } from '#domain/time/instants.js';
+import { useToday } from './useNow';
 import { useRecord } from './useServerData';
 import { useWrite } from './useWrite';
 
@@ -9,16 +12,24 @@ export const useAvailability = (providerId) =>
   useRecord(`${under(providerId)}/availability`, {
     params: { current: true },
     live: [blocksOf(providerId), 'assignment'],
-    saved: true,
+    saved: !providerId,
   });
 
-/** The week that begins on `from`. */
-export const useCalendar = (providerId, from) =>
-  useRecord(`${under(providerId)}/calendar`, {
+/** The first days of the weeks of one's own calendar that are kept fresh on the device. */
+export const useSavedWeeks = () => {
+  const sunday = startOfWeek(useToday());
+  return [sunday, addDays(sunday, 7)];
+};
+
+/** The week that begins on `from`. Other weeks are soon forgotten, so none shows a job since lost. */
+export const useCalendar = (providerId, from) => {
+  const saved = useSavedWeeks().includes(from) && !providerId;
+  return useRecord(`${under(providerId)}/calendar`, {
     params: { from },
     live: [blocksOf(providerId), 'assignment', 'provider', 'agency'],
-    saved: true,
+    ...(saved ? { saved } : { gcTime: MINUTE_MS }),
   });
+};
 
 const changes = ['availability', 'assignment'];
 

@@ -10,12 +10,14 @@ const ELIGIBILITY = ['client', 'list-entry', 'credential-rules'];
 
 const isUnfiltered = (filters) => !Object.values(filters).some(Boolean);
 
+const keptIf = (saved) => (saved ? { saved } : { gcTime: MINUTE_MS });
+
 /** `period` is `{from, days}`. `filters` may name a job, by `assignmentId`, to judge each row for. */
 export const useBoardRows = (period, filters) =>
   useList('/schedule', {
     params: { ...period, ...filters, limit: ROWS_A_PAGE },
     live: [...ROSTER, ...(isUnfiltered(filters) ? [] : ELIGIBILITY)],
-    saved: isUnfiltered(filters),
+    ...keptIf(isUnfiltered(filters)),
     // Who is free right now changes with the clock alone.
     refetchInterval: filters.rightNow ? MINUTE_MS : false,
   });
@@ -24,7 +26,7 @@ export const useUnfilledJobs = (period, { serviceType, language }) =>
   useList('/schedule/unfilled', {
     params: { ...period, serviceType, language, limit: JOBS_A_PAGE },
     live: ['assignment', 'agency'],
-    saved: isUnfiltered({ serviceType, language }),
+    ...keptIf(isUnfiltered({ serviceType, language })),
   });
 
 export const useStandingCounts = () =>

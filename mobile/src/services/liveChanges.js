@@ -1,10 +1,12 @@
 // Refreshes the queries that a change touches. A query names what it shows in `meta.live`:
 // a kind of record ("assignment"), or one record ("assignment:<id>").
 
-const FIRST_WAIT_MS = 15;
-const LONGEST_WAIT_MS = 2000;
-
-const touches = (changed) => (query) => query.meta?.live?.some((name) => changed.has(name));
+// One commit's events come within this.
+const GATHER_MS = 15;
+// While changes keep touching a query, each of its refreshes waits longer, unless they pause.
+const WAITS_MS = [0, 500, 1500, 4000];
+const PAUSE_MS = 250;
+const BURST_ENDS_AFTER_MS = 1000;
 
 /** For a write's own effects, which should show at once: every query on any record of these kinds. */
 export const refreshKinds = (client, kinds) =>
@@ -12,26 +14,66 @@ export const refreshKinds = (client, kinds) =>
     predicate: ({ meta }) => meta?.live?.some((name) => kinds.includes(name.split(':')[0])),
   });
 
-/** `note` takes each change. While changes keep coming, it waits longer between refreshes. */
-export const createChangeMerger = (client) => {
-  let changed = new Set();
-  let timer = null;
+const isFetching = ({ state }) => state.fetchStatus === 'fetching';
 
-  const refreshAfter = (wait) => {
-    timer = setTimeout(() => {
-      timer = null;
-      if (!changed.size) return;
-      client.invalidateQueries({ predicate: touches(changed) });
-      changed = new Set();
-      refreshAfter(Math.min(Math.max(wait * 3, 250), LONGEST_WAIT_MS));
-    }, wait);
+/** `note` takes each change. `catchUp` refreshes everything, after changes may have gone unheard. */
+export const createChangeMerger = (client) => {
+  const cache = client.getQueryCache();
+  const bursts = new Map();
+  const overtaken = new Set();
+  let changed = new Set();
+  let gathering = null;
+
+  const invalidate = (query) => client.invalidateQueries({ predicate: (other) => other === query });
+
+  // A reply on its way may predate the change. It is let through, since on a slow link starting
+  // over at each change would show nothing at all, and then asked for again.
+  const refresh = (query) => (isFetching(query) ? overtaken.add(query) : invalidate(query));
+  const stopWatching = cache.subscribe(({ type, query }) => {
+    if (type === 'removed') bursts.delete(query);
+    if (!isFetching(query) && overtaken.delete(query)) setTimeout(() => refresh(query));
+  });
+
+  const refreshSoon = (query) => {
+    const now = Date.now();
+    const known = bursts.get(query);
+    const burst = known && now - known.heardAt < BURST_ENDS_AFTER_MS ? known : { refreshes: 0 };
+    bursts.set(query, burst);
+    burst.heardAt = now;
+    burst.dueAt ??= now + (WAITS_MS[burst.refreshes] ?? WAITS_MS.at(-1));
+    clearTimeout(burst.timer);
+    burst.timer = setTimeout(
+      () => {
+        Object.assign(burst, { dueAt: null, refreshes: burst.refreshes + 1 });
+        refresh(query);
+      },
+      Math.min(burst.dueAt - now, PAUSE_MS),
+    );
+  };
+
+  const refreshTouched = () => {
+    const names = changed;
+    [changed, gathering] = [new Set(), null];
+    cache
+      .findAll({ predicate: ({ meta }) => meta?.live?.some((name) => names.has(name)) ?? false })
+      .forEach(refreshSoon);
   };
 
   return {
     note: ({ kind, id }) => {
       changed.add(kind).add(`${kind}:${id}`);
-      if (!timer) refreshAfter(FIRST_WAIT_MS);
+      gathering ??= setTimeout(refreshTouched, GATHER_MS);
     },
-    stop: () => clearTimeout(timer),
+    catchUp: () => {
+      // Refetches start over, as they may hang on a lost connection. React Query leaves first loads be.
+      for (const query of cache.getAll())
+        if (isFetching(query) && query.state.data === undefined) overtaken.add(query);
+      client.invalidateQueries();
+    },
+    stop: () => {
+      stopWatching();
+      clearTimeout(gathering);
+      bursts.forEach(({ timer }) => clearTimeout(timer));
+    },
   };
 };

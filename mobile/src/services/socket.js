@@ -16,9 +16,7 @@ export const onSocket = (event, listen) => {
 /** The socket while it is connected, or null. Sending only then keeps Socket.IO from buffering. */
 export const connectedSocket = () => (socket?.connected ? socket : null);
 
-export const reconnectSocket = () => {
-  if (socket && !socket.connected) socket.disconnect().connect();
-};
+export const restartSocket = () => void socket?.disconnect().connect();
 
 /** Returns a function that closes it. */
 export const openSocket = (serverUrl, token) => {

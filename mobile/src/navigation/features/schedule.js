@@ -1,6 +1,7 @@
 import ScheduleScreen from '../../screens/admin/schedule/ScheduleScreen';
 import AvailabilityScreen from '../../screens/common/schedule/AvailabilityScreen';
 import CalendarCard from '../../screens/common/schedule/CalendarCard';
+import { AppFilesCopy, CalendarCopy } from '../../screens/common/schedule/OfflineCopy';
 
 const availability = { name: 'Availability', title: 'Availability', component: AvailabilityScreen };
 
@@ -23,6 +24,7 @@ export default {
     },
   ],
   slots: {
+    background: [{ component: AppFilesCopy }, { component: CalendarCopy, role: 'provider' }],
     myCalendar: [{ component: CalendarCard }],
     providerSections: [{ component: CalendarCard }],
   },

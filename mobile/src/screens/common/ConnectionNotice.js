@@ -1,18 +1,22 @@
-// Under the band: says when the device is offline, or the sign-in has ended.
-import { useQueryClient } from '@tanstack/react-query';
+// Under the band: says when the screen may be out of date, or the sign-in has ended.
 import { StyleSheet } from 'react-native';
 import { formatInstant } from '#domain/time/format.js';
 import Button from '../../components/common/Button';
 import Notice from '../../components/common/Notice';
-import { useOnline } from '../../hooks/useOnline';
+import { useFreshness } from '../../hooks/useFreshness';
 import { useSession } from '../../hooks/useSession';
 import { signInAgain, useSessionStore } from '../../store/sessionStore';
 
+const TITLES = {
+  offline: "You're offline",
+  failed: 'Some of this could not be refreshed',
+  paused: 'Live updates are paused',
+};
+
 const ConnectionNotice = () => {
-  const online = useOnline();
   const { timeZone } = useSession();
-  const { expired, me } = useSessionStore();
-  const client = useQueryClient();
+  const { expired } = useSessionStore();
+  const { trouble, updatedAt, refresh } = useFreshness();
 
   if (expired) {
     return (
@@ -21,22 +25,19 @@ const ConnectionNotice = () => {
       </Notice>
     );
   }
-  if (online) return null;
-  const updates = client
-    .getQueryCache()
-    .getAll()
-    .map(({ state }) => state.dataUpdatedAt);
-  const updatedAt = Math.max(0, ...updates);
+  if (!trouble) return null;
   return (
     <Notice
       alert
       tone="warning"
-      title="You're offline"
-      message={
-        updatedAt ? `Last updated ${formatInstant(updatedAt + me.clockOffsetMs, timeZone)}` : ''
-      }
+      title={TITLES[trouble]}
+      message={updatedAt && `Last updated ${formatInstant(updatedAt, timeZone)}`}
       style={styles.panel}
-    />
+    >
+      {trouble !== 'offline' && (
+        <Button small variant="outline" label="Refresh" onPress={refresh} />
+      )}
+    </Notice>
   );
 };
 
