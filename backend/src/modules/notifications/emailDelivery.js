@@ -7,8 +7,6 @@ import { publicAddress } from '../appSettings/publicAddress.js';
 
 const PEOPLE_AT_ONCE = 5;
 const ROWS_PER_ROUND = 200;
-// Other timed work waits for this one.
-const BUDGET_MS = 10_000;
 
 const hasOpenOffer = ({ exists, selectFrom, or, eb, ref }, now) =>
   exists(
@@ -90,10 +88,9 @@ const emailPerson = async ({ db, gateways, settings, logger }, rows, now) => {
   return true;
 };
 
-export const emailUnseen = async (runtime) => {
+export const emailUnseen = async (runtime, shutdown) => {
   const { db, clock, gateways } = runtime;
-  const deadline = performance.now() + BUDGET_MS;
-  while (gateways.mail && performance.now() < deadline) {
+  while (gateways.mail && !shutdown?.aborted) {
     const now = clock.now();
     const oldest = await db
       .selectFrom('notifications')
