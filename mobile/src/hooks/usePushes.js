@@ -22,8 +22,8 @@ export const usePushes = () => {
 
   const show = useEffectEvent(async (push) => {
     const { kind, message, record } = push;
-    const isBeingRead =
-      kind === 'message' && isAppActive() && navigation.getCurrentRoute()?.params?.id === record.id;
+    const { id, selected } = navigation.getCurrentRoute()?.params ?? {};
+    const isBeingRead = kind === 'message' && isAppActive() && [id, selected].includes(record.id);
     if (isBeingRead || (await PushGateway.display(push))) return;
     const action = record && { label: 'Open', onPress: () => open(record) };
     toast(message, { tone: 'info', action });
