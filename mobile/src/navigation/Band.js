@@ -1,6 +1,7 @@
 // A screen's header, in the colour of the signed-in role.
 import { useIsFocused } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Emoji from '../components/common/Emoji';
 import Row from '../components/common/Row';
@@ -14,6 +15,11 @@ import theme, { toneOfRole } from '../utils/theme';
 const Band = ({ options, back, navigation }) => {
   const { top } = useSafeAreaInsets();
   const focused = useIsFocused();
+  const title = useRef();
+  // The pressed control is hidden with its screen, so the keyboard's place would be lost.
+  useEffect(() => {
+    if (focused && Platform.OS === 'web') title.current.focus();
+  }, [focused]);
   const backgroundColor = theme.tones[toneOfRole(useSession().user?.role)].solid;
   return (
     <View>
@@ -26,7 +32,7 @@ const Band = ({ options, back, navigation }) => {
               </Emoji>
             </Touchable>
           )}
-          <Text variant="title" heading={1} style={styles.title}>
+          <Text ref={title} tabIndex={-1} variant="title" heading={1} style={styles.title}>
             {options.title}
           </Text>
           <Slot name="band" />
@@ -46,7 +52,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  title: { flex: 1, color: theme.colors.onSolid },
+  title: { flex: 1, outlineWidth: 0, outlineStyle: 'solid', color: theme.colors.onSolid },
 });
 
 export default Band;

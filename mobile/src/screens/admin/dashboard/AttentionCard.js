@@ -12,8 +12,7 @@ import Text from '../../../components/common/Text';
 import { useAttention } from '../../../hooks/useAssignments';
 import { useSession } from '../../../hooks/useSession';
 import { seatOf } from '../../../utils/jobWords';
-
-const FIRST_SHOWN = 5;
+import { useWide } from '../../../utils/useWide';
 
 const MATCH = { label: 'Match', screen: 'Match', tone: 'warning' };
 const SET_TIMES = { label: 'Set times', screen: 'Assignment', dialog: 'times', tone: 'warning' };
@@ -43,7 +42,7 @@ const Concern = ({ concern: { kind, message, assignment: job } }) => {
     <Notice
       tone={tone}
       title={message}
-      message={[title, job.providerName, formatSpan(job, timeZone)].filter(Boolean).join(' · ')}
+      message={`${[title, job.providerName].filter(Boolean).join(' · ')}\n${formatSpan(job, timeZone)}`}
       onOpen={() => navigation.navigate('Assignment', { id: job.id })}
     >
       <Button
@@ -60,7 +59,8 @@ const Concern = ({ concern: { kind, message, assignment: job } }) => {
 const AttentionCard = () => {
   const list = useAttention();
   const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? list.items : list.items.slice(0, FIRST_SHOWN);
+  const firstShown = useWide() ? 6 : 3;
+  const shown = showsAll ? list.items : list.items.slice(0, firstShown);
   const hidden = list.items.length - shown.length;
   return (
     <Card title="Needs attention" emoji="🚨">

@@ -55,14 +55,24 @@ const JobFacts = ({ job }) => {
             ['Pay rate', hourly(job.payRate, currency)],
             ['Checked in', when(job.checkInAt)],
             ['Checked out', when(job.checkOutAt)],
-            ['On arrival', isOnSite(job) && job.arrivalNotes],
             ['Notes', job.notes],
             ['Private notes', job.privateNotes],
           ]}
         />
       </Card>
-      {!isOnSite(job) && <RemoteCard job={job} />}
-      <Slot name="jobPlace" job={job} />
+      {isOnSite(job) ? (
+        <Card title="Location" emoji="📍">
+          <Facts
+            rows={[
+              ['Address', job.address],
+              ['On arrival', job.arrivalNotes],
+            ]}
+          />
+          <Slot name="jobPlace" job={job} />
+        </Card>
+      ) : (
+        <RemoteCard job={job} />
+      )}
     </>
   );
 };
