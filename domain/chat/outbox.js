@@ -2,9 +2,10 @@
 //   sending   on its way, or next in line
 //   queued    "Not sent": waits for Retry, and holds back later messages of its thread
 //   failed    refused for a reason that time will not mend
+import { problem } from '../problems.js';
 
-// Nothing was wrong with the message itself.
-const PASSING_REFUSALS = ['internal_error', 'too_many_requests', 'unauthenticated', 'unavailable'];
+// An expired sign-in, or a busy or ailing server: nothing was wrong with the message itself.
+const willPass = ({ code }) => code === 'unauthenticated' || problem.causes[code]?.[0] >= 429;
 
 const asQueued = (entry) => (entry.state === 'sending' ? { ...entry, state: 'queued' } : entry);
 
@@ -33,7 +34,7 @@ export const createOutbox = ({ stored = [], save, deliver, onSent = () => {} }) 
       onSent(entry, reply.id);
       return discard(clientId);
     }
-    if (!reply || PASSING_REFUSALS.includes(reply.code)) return change(entries.map(asQueued));
+    if (!reply || willPass(reply)) return change(entries.map(asQueued));
     return update(
       (other) => other.clientId === clientId,
       (other) => ({ ...other, state: 'failed', reason: reply.message }),

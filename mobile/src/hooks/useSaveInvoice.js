@@ -1,9 +1,19 @@
 // Saving an invoice takes up to three steps: the draft, its new receipts, then submitting it.
 import { useState } from 'react';
 import { isExtra } from '#domain/billing/lines.js';
+import { uploadRequest } from '../services/documentPicker';
 import { toast } from '../services/toast';
 import { INVOICE_CHANGES, useInvoiceAction } from './useInvoices';
 import { useWrite } from './useWrite';
+
+const blameReceipt = (line) => (error) => {
+  throw Object.assign(
+    new Error(`The draft is saved, but not the receipt for ${line.description}`),
+    {
+      detail: error.message,
+    },
+  );
+};
 
 /** `id` is the draft's once there is one, so that trying again after a failed step makes no second. */
 export const useSaveInvoice = (draftId) => {
@@ -14,11 +24,7 @@ export const useSaveInvoice = (draftId) => {
     { changes: INVOICE_CHANGES },
   );
   const attach = useWrite(
-    ({ line, file }) => ({
-      method: 'put',
-      url: `/invoices/${line.invoiceId}/lines/${line.id}/receipt`,
-      data: file,
-    }),
+    ({ line, file }) => uploadRequest(`/invoices/${line.invoiceId}/lines/${line.id}/receipt`, file),
     { changes: INVOICE_CHANGES },
   );
   const submit = useInvoiceAction('submit');
@@ -30,7 +36,7 @@ export const useSaveInvoice = (draftId) => {
       const draft = await save.send(fields);
       setId(draft.id);
       for (const [index, line] of draft.lines.filter(isExtra).entries())
-        if (files[index]) await attach.send({ line, file: files[index] });
+        if (files[index]) await attach.send({ line, file: files[index] }).catch(blameReceipt(line));
       if (andSubmit) await submit.send({ id: draft.id });
       else toast(`${draft.number} saved as a draft`);
       return draft;

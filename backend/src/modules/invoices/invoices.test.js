@@ -1,5 +1,5 @@
-import sharp from 'sharp';
 import { draftInvoice, setTimes, submittedInvoice, workedJob } from '../../../testing/billing.js';
+import { asUpload, samplePhoto } from '../../../testing/documents.js';
 import { at, bookedJob, newAgency, newProviders } from '../../../testing/people.js';
 import { connectAs, eventually } from '../../../testing/sockets.js';
 import { serverForTests } from '../../../testing/testServer.js';
@@ -167,12 +167,8 @@ describe('drafts', () => {
 
 test('a receipt is private, follows its line into a copy, and goes when no line has it', async () => {
   const draft = await draftInvoice(provider, [await onDay(5)], { lines: [MILEAGE] });
-  const attach = async ({ id, lines }, index) => {
-    const create = { width: 8, height: 8, channels: 3, background: 'white' };
-    const form = new FormData();
-    form.append('file', new Blob([await sharp({ create }).png().toBuffer()]), 'receipt.png');
-    return provider.put(`/invoices/${id}/lines/${lines[index].id}/receipt`, form);
-  };
+  const attach = async ({ id, lines }, index) =>
+    provider.put(`/invoices/${id}/lines/${lines[index].id}/receipt`, asUpload(await samplePhoto()));
   const statusFor = async (person, { url }) => (await person.attempt.get(url)).status;
   await expect(attach(draft, 0)).rejects.toThrow(/receipt_needs_extra_line/);
   const { receipt } = (await attach(draft, 1)).lines[1];

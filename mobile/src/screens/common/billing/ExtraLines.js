@@ -42,7 +42,7 @@ const ExtraLines = ({ value: lines, onChange, jobs }) => {
             reference={jobOptions.find(({ value }) => value === line.assignmentId)?.label}
           />
           <Row wrap>
-            {line.receipt && <Tag emoji="📎" label="Receipt attached" />}
+            {(line.receipt || line.document) && <Tag emoji="📎" label="Receipt attached" />}
             <Button
               small
               variant="plain"

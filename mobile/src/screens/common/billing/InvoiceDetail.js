@@ -10,8 +10,10 @@ import Loaded from '../../../components/common/Loaded';
 import Notice from '../../../components/common/Notice';
 import Pill from '../../../components/common/Pill';
 import Row from '../../../components/common/Row';
+import Text from '../../../components/common/Text';
 import { useInvoice } from '../../../hooks/useInvoices';
 import { useSession } from '../../../hooks/useSession';
+import DocumentLink from '../documents/DocumentLink';
 import PdfButtons from '../printing/PdfButtons';
 import AuthorButtons from './AuthorButtons';
 import LineCard from './LineCard';
@@ -55,7 +57,14 @@ const InvoiceDetail = ({ id, onDeleted }) => {
         header={<Summary invoice={invoice} />}
         empty={<EmptyState emoji="🧾" title="No lines" message="Edit this draft, or delete it." />}
         renderItem={(line) => (
-          <LineCard {...{ line, timeZone }} reference={references.get(line.assignmentId)} />
+          <LineCard {...{ line, timeZone }} reference={references.get(line.assignmentId)}>
+            {line.receipt && (
+              <Row>
+                <DocumentLink file={line.receipt} title={`Receipt for ${line.description}`} />
+                <Text variant="label">Receipt</Text>
+              </Row>
+            )}
+          </LineCard>
         )}
         footer={
           <>

@@ -61,7 +61,11 @@ const Editor = ({ draft, billable, providerId, jobs: wanted, saver, onSaved }) =
     },
     write: {
       ...saver,
-      send: (input) => saver.send(input, { files: [], andSubmit: form.getValues('andSubmit') }),
+      send: (input) =>
+        saver.send(input, {
+          files: extras.map((line) => line.document),
+          andSubmit: form.getValues('andSubmit'),
+        }),
     },
     onSaved,
   });

@@ -1,5 +1,5 @@
 // The threads, the latest message first.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { localDate } from '#domain/time/calendar.js';
 import { formatDate, formatTime } from '#domain/time/format.js';
 import EmptyState from '../../../components/common/EmptyState';
@@ -23,15 +23,18 @@ const TABS = [
   { value: 'true', label: 'Unread' },
 ];
 
-const ChatScreen = () => {
+const ChatScreen = ({ navigation }) => {
   const { user, agency, isAdmin, timeZone } = useSession();
   const today = useToday();
   const [filters, setFilters] = useState({ search: '', unread: '' });
   const list = useThreads(filters);
   const unsentIds = useUnsentThreadIds();
-  const chosen = useSelection('Thread');
+  const selection = useSelection('Thread');
   // A provider has only one thread to choose.
-  const selection = { ...chosen, selectedId: isAdmin ? chosen.selectedId : list.items[0]?.id };
+  const onlyId = !isAdmin && selection.beside && !selection.selectedId && list.items[0]?.id;
+  useEffect(() => {
+    if (onlyId) navigation.setParams({ selected: onlyId });
+  }, [navigation, onlyId]);
   const filterBy = (name) => (value) => setFilters((old) => ({ ...old, [name]: value }));
 
   const whenOf = (instant) => {
@@ -43,7 +46,7 @@ const ChatScreen = () => {
     <ListRow
       emoji={isAdmin ? '👤' : '🏢'}
       title={isAdmin ? providerName : agency?.name}
-      selected={selection.beside && id === selection.selectedId}
+      selected={id === selection.selectedId}
       onPress={() => selection.open(id)}
       aside={
         <Row>
