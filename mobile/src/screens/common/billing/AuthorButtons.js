@@ -12,7 +12,7 @@ const AuthorButtons = ({ invoice, onDeleted }) => {
   const copy = useInvoiceAction('copy');
   const remove = useDeleteInvoice();
   const { id, number, copiedTo } = invoice;
-  const edit = (draft) => draft && navigation.navigate('InvoiceEditor', { id: draft.id });
+  const edit = (draft) => draft && navigation.navigate('InvoiceEditor', { id: draft.id, from: id });
 
   const askThenDelete = async () => {
     const question = {

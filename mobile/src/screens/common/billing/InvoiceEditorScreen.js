@@ -1,4 +1,5 @@
 // Writes a new invoice, or edits the draft `id`. `jobs` is "all", or one job to start with.
+// `from` is the invoice that was on screen, to which saving that same invoice goes back.
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { invoiceAllows } from '#domain/billing/invoiceStates.js';
@@ -160,7 +161,7 @@ const InvoiceEditorScreen = ({ route: { params = {} }, navigation }) => {
   const providerId = useSession().isAdmin ? (params.providerId ?? draft?.providerId) : undefined;
   const billable = useBillableJobs(providerId);
   const onSaved = ({ id }) =>
-    params.id ? navigation.goBack() : navigation.replace('Invoice', { id });
+    params.from === id ? navigation.goBack() : navigation.replace('Invoice', { id });
 
   if (params.id && (!draft || query.error?.status === 404)) return <Loaded query={query} />;
   if (draft && !invoiceAllows(draft, 'edit') && !saver.busy)
