@@ -62,7 +62,7 @@ test("a consumer's lists are kept from Clients", async () => {
   await admin.pick(provider.name);
   expect(await admin.violations()).toEqual([]);
   await admin.press('Save');
-  await admin.press(`Remove Pat Example: ${provider.name}`);
+  await admin.press(`Remove ${provider.name} for Pat Example`);
   await admin.sees('No consumer lists yet');
 });
 

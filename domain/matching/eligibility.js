@@ -83,6 +83,19 @@ const HARD_RULES = [
 export const isEligible = (provider, needs) =>
   HARD_RULES.every((rule) => rule.passes(provider, needs));
 
+/** Returns a quick check that everyone passes who is eligible for any of `dates`, and few others do. */
+export const doesWorkOfAny = (dates) => {
+  const kinds = new Map(dates.map((needs) => [`${needs.serviceType} ${needs.languages}`, needs]));
+  const distinct = [...kinds.values()];
+  return (provider) =>
+    distinct.some(
+      (needs) =>
+        isActive.passes(provider) &&
+        offersService.passes(provider, needs) &&
+        worksInLanguages.passes(provider, needs),
+    );
+};
+
 export const countFailedRules = (provider, needs) =>
   HARD_RULES.reduce((count, rule) => count + (rule.passes(provider, needs) ? 0 : 1), 0);
 

@@ -1,10 +1,12 @@
+import fc from 'fast-check';
 import { resolveLanguagePair } from '../languages/languages.js';
 import { rangeOf } from '../time/instants.js';
 import { isEligible, objectionsTo } from './eligibility.js';
 import { fitFor } from './fit.js';
 import { describeMatch } from './matchSheet.js';
 import { needsOf } from './needs.js';
-import { byNearestMiss, rankEligible } from './ranking.js';
+import { byNearestMiss, rankForJob } from './ranking.js';
+import { rankForSeries } from './seriesRanking.js';
 
 const AGENCY = {
   timeZone: 'America/New_York',
@@ -133,8 +135,28 @@ describe('ranking', () => {
       { id: 'rushed', home: SITE, bookings: tightlyBooked },
       { id: 'off', home: SITE, blocks: wednesday('unavailable') },
     ].map(provider);
-    const ranked = rankEligible(expected.toReversed(), job(), new Map([['known', 'consumer']]));
-    expect(ranked.map((fit) => fit.provider.id)).toEqual(expected.map(({ id }) => id));
+    const continuity = new Map([['known', 'consumer']]);
+    for (const count of [3, expected.length]) {
+      const { fits } = rankForJob(expected.toReversed(), job(), continuity, count);
+      expect(fits.map((fit) => fit.provider)).toEqual(expected.slice(0, count));
+    }
+  });
+
+  test('the best few for a series are the start of the whole ranking', () => {
+    const slots = ['15', '17', '19', '21'].map((hour) => [`${hour}:00`, `${hour}:30`]);
+    const dates = slots.map((slot) => needs(hours(...slot)));
+    const person = fc.record({ busy: fc.subarray(slots), rating: fc.integer({ min: 1, max: 2 }) });
+    const agrees = (people, count) => {
+      const providers = people.map(({ busy, rating }, id) =>
+        provider({ id, rating, bookings: busy.map((slot) => booking(...slot)) }),
+      );
+      const ranked = (most) => rankForSeries(providers, dates, new Map(), most).fits;
+      const missed = ranked(Infinity).map((fit) => fit.missed.length);
+      const busy = people.map((each) => each.busy.length).filter((length) => length < slots.length);
+      expect(missed).toEqual(busy.sort());
+      expect(ranked(count)).toEqual(ranked(Infinity).slice(0, count));
+    };
+    fc.assert(fc.property(fc.array(person), fc.integer({ min: 1, max: 4 }), agrees), { seed: 1 });
   });
 
   test('too little travel time warns and does not bar, and a remote job needs none', () => {

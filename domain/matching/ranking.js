@@ -2,6 +2,7 @@
 import { AVAILABILITY_ORDER } from '../availability/expand.js';
 import { countFailedRules, isEligible } from './eligibility.js';
 import { fitFor } from './fit.js';
+import { shortlist } from './shortlist.js';
 
 // Points are good to a few km, so nearer than this counts as a tie and the later criteria decide.
 const DISTANCE_BAND_KM = 5;
@@ -42,12 +43,17 @@ export const compareFits = (agency) => (a, b) => {
   return 0;
 };
 
-/** The fits of eligible providers, best first. Ties keep the order of `providers`. */
+/** Everyone `eligible`, and the `fits` of the best `count`, in order. Ties keep the order of `providers`. */
+export const rankForJob = (providers, needs, continuityByProvider, count) => {
+  const eligible = providers.filter((provider) => isEligible(provider, needs));
+  const best = shortlist(count, compareFits(needs.agency));
+  eligible.map(fitFor(needs, continuityByProvider)).forEach(best.add);
+  return { eligible, fits: best.items };
+};
+
+/** The fits of all who are eligible, best first. */
 export const rankEligible = (providers, needs, continuityByProvider) =>
-  providers
-    .filter((provider) => isEligible(provider, needs))
-    .map(fitFor(needs, continuityByProvider))
-    .sort(compareFits(needs.agency));
+  rankForJob(providers, needs, continuityByProvider, Infinity).fits;
 
 /** For the ineligible: those who fail the fewest rules first, and the deactivated last. */
 export const byNearestMiss = (providers, needs) =>

@@ -3,8 +3,8 @@ import { canBeOffered } from '#domain/assignments/offers.js';
 import { searchKey } from '#domain/fields.js';
 import { fitFor } from '#domain/matching/fit.js';
 import { describeMatch } from '#domain/matching/matchSheet.js';
-import { byNearestMiss, isSafeToSuggest, rankEligible } from '#domain/matching/ranking.js';
-import { missedDatesOf, rankForSeries } from '#domain/matching/seriesRanking.js';
+import { byNearestMiss, isSafeToSuggest, rankForJob } from '#domain/matching/ranking.js';
+import { describeMissedDates, rankForSeries } from '#domain/matching/seriesRanking.js';
 import { indexBy } from '#domain/records.js';
 import { sliceOf } from '../../db/rows.js';
 import { findAssignment, thisAndLaterDates } from '../assignments/assignmentStore.js';
@@ -16,64 +16,67 @@ import { loadContinuity, loadNeeds } from './matchQueries.js';
 export const offerableDates = async (ctx, job) =>
   (await thisAndLaterDates(ctx, job)).filter((date) => canBeOffered(date, ctx.now));
 
-const rank = async (ctx, jobs, search) => {
+/** Ranks the providers that `considers` lets in, as far as the first `count`. */
+const rank = async (ctx, jobs, count, considers) => {
   const dates = await loadNeeds(ctx, jobs);
-  const everyone = await candidatesFor(ctx, spanOf(jobs));
-  const words = search && searchKey(search);
-  const providers = words
-    ? everyone.filter(({ searchText }) => searchText.includes(words))
-    : everyone;
+  const providers = (await candidatesFor(ctx, spanOf(jobs))).filter(considers);
   const continuity = await loadContinuity(ctx, jobs[0]);
-  const fits =
+  const ranking =
     dates.length > 1
-      ? rankForSeries(providers, dates, continuity)
-      : rankEligible(providers, dates[0], continuity);
-  return { providers, needs: dates[0], missedDates: missedDatesOf(dates), continuity, fits };
+      ? rankForSeries(providers, dates, continuity, count)
+      : rankForJob(providers, dates[0], continuity, count);
+  return { ...ranking, providers, needs: dates[0], continuity };
 };
+
+// An offer that closed because the job changed, or went to someone else, was no refusal.
+const ASKABLE_AGAIN = ['changed', 'taken', 'ineligible'];
 
 /** The best providers who are not marked unavailable, and have not been asked about this job already. */
 export const suggestProviders = async (ctx, jobs, count) => {
-  // An offer that closed because the job changed, or went to someone else, was no refusal.
-  const askable = ['changed', 'taken', 'ineligible'];
   const latest = indexBy(await offersOf(ctx, jobs[0]), 'providerId');
-  const isNew = ({ id }) => !latest.has(id) || askable.includes(latest.get(id).withdrawnReason);
-  const { fits } = await rank(ctx, jobs);
-  return fits
-    .filter((fit) => (fit.datesFree || isSafeToSuggest(fit)) && isNew(fit.provider))
-    .slice(0, count)
-    .map(({ provider }) => provider);
+  const isNew = ({ id }) =>
+    !latest.has(id) || ASKABLE_AGAIN.includes(latest.get(id).withdrawnReason);
+  const { fits } = await rank(ctx, jobs, count, isNew);
+  return fits.filter((fit) => jobs.length > 1 || isSafeToSuggest(fit)).map((fit) => fit.provider);
 };
 
 export const listMatches = async (ctx, id, { search, dates, ...page }) => {
   const job = await findAssignment(ctx, id);
   const later = dates === 'later' ? await offerableDates(ctx, job) : [];
   const jobs = later.length ? later : [job];
-  const { providers, needs, missedDates, continuity, fits } = await rank(ctx, jobs, search);
-
-  const ranked = new Map(fits.map((fit) => [fit.provider, fit]));
-  const others = providers.filter((provider) => !ranked.has(provider));
-  // Ordering the ineligible is the costly part of a large roster, so it waits until a page shows them.
-  const showsOthers = Number(page.cursor ?? 0) + page.limit > fits.length;
-  const listed = sliceOf(
-    [...ranked.keys(), ...(showsOthers ? byNearestMiss(others, needs) : others)],
-    page,
+  const words = searchKey(search ?? '');
+  const reach = (Math.abs(parseInt(page.cursor)) || 0) + page.limit;
+  const { providers, eligible, fits, needs, continuity } = await rank(
+    ctx,
+    jobs,
+    reach,
+    ({ searchText }) => !words || searchText.includes(words),
   );
 
+  // The ineligible are put in order only when this page reaches them.
+  const ranked = indexBy(fits, 'provider');
+  const others = providers.filter((provider) => !ranked.has(provider));
+  const rest = reach > eligible.length ? byNearestMiss(others, needs) : others;
+  const listed = sliceOf([...ranked.keys()].concat(rest), page);
+
   const offers = indexBy(await offersOf(ctx, jobs[0]), 'providerId');
-  const fit = fitFor(needs, continuity);
-  const describe = (provider) => ({
-    ...describeMatch(ranked.get(provider) ?? fit(provider), needs),
-    offer: offers.has(provider.id) ? presentOffer(offers.get(provider.id), ctx.now) : null,
-    ...(jobs.length > 1 && {
-      eligible: ranked.has(provider),
-      datesFree: ranked.get(provider)?.datesFree ?? 0,
-      missedDates: ranked.has(provider) ? missedDates(provider) : [],
-    }),
-  });
+  const fitOf = fitFor(needs, continuity);
+  const describe = (provider) => {
+    const fit = ranked.get(provider) ?? fitOf(provider);
+    return {
+      ...describeMatch(fit, needs),
+      offer: offers.has(provider.id) ? presentOffer(offers.get(provider.id), ctx.now) : null,
+      ...(jobs.length > 1 && {
+        eligible: ranked.has(provider),
+        datesFree: fit.missed ? jobs.length - fit.missed.length : 0,
+        missedDates: describeMissedDates(fit),
+      }),
+    };
+  };
   return {
     ...listed,
     items: listed.items.map(describe),
-    eligibleCount: fits.length,
+    eligibleCount: eligible.length,
     dateCount: jobs.length,
   };
 };

@@ -8,7 +8,7 @@ import {
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { statusAfter } from '#domain/assignments/states.js';
 import { isEligible, joinObjections, objectionsTo } from '#domain/matching/eligibility.js';
-import { takeableDates } from '#domain/matching/seriesRanking.js';
+import { takeableChecks } from '#domain/matching/seriesRanking.js';
 import { found, Problem, problem } from '#domain/problems.js';
 import { groupBy } from '#domain/records.js';
 import { formatInstant } from '#domain/time/format.js';
@@ -98,10 +98,8 @@ const naming =
   };
 
 const sendSeriesOffers = async (ctx, jobs, providers) => {
-  const dates = await loadNeeds(ctx, jobs);
-  const takeable = takeableDates(dates);
-  const datesOf = new Map(providers.map((provider) => [provider, new Set(takeable(provider))]));
-  const refused = providers.find((provider) => !datesOf.get(provider).size);
+  const checks = takeableChecks(await loadNeeds(ctx, jobs));
+  const refused = providers.find((provider) => !checks.some((canTake) => canTake(provider)));
   if (refused)
     throw dispatchProblem('not_eligible', {
       message: `${refused.name} can take none of these dates.`,
@@ -109,7 +107,7 @@ const sendSeriesOffers = async (ctx, jobs, providers) => {
 
   const sent = [];
   for (const [index, job] of jobs.entries()) {
-    const takers = providers.filter((provider) => datesOf.get(provider).has(dates[index]));
+    const takers = providers.filter(checks[index]);
     sent.push(...(await writeOffers(ctx, job, takers).catch(naming(job, ctx.agency))));
   }
   await tellProviders(ctx, 'offer', sent);

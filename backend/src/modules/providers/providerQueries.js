@@ -84,13 +84,15 @@ export const withMatchFacts = async ({ db }, rows, span) => {
       ),
   );
   const jobs = await byProvider(heldJobs(db, span));
-  return rows.map((row) => ({
-    ...row,
-    searchText: searchKey(`${row.name} ${row.email}`),
-    credentials: credentials.get(row.id) ?? [],
-    blocks: blocks.get(row.id) ?? [],
-    bookings: (jobs.get(row.id) ?? []).map(toBooking),
-  }));
+  // Spread into a literal, each record would get a shape of its own in V8, which slows every read.
+  return rows.map((row) =>
+    Object.assign({}, row, {
+      searchText: searchKey(`${row.name} ${row.email}`),
+      credentials: credentials.get(row.id) ?? [],
+      blocks: blocks.get(row.id) ?? [],
+      bookings: (jobs.get(row.id) ?? []).map(toBooking),
+    }),
+  );
 };
 
 /** Adds the times that the `chosen` providers work for other agencies, and nothing more of those jobs. */

@@ -19,7 +19,7 @@ const destination = (name, component, tab) => ({
 
 export default {
   screens: [
-    destination('Clients', ClientsScreen, { emoji: '🏥', order: 60 }),
+    destination('Clients', ClientsScreen, { emoji: '🏛️', order: 60 }),
     destination('Team', TeamScreen, { emoji: '🎟️', order: 85 }),
     destination('Settings', SettingsScreen, { emoji: '⚙️', order: 90 }),
     {

@@ -1,11 +1,10 @@
 // The open invites, with a way to make more and to revoke them.
 import { useState } from 'react';
 import { formatInstant } from '#domain/time/format.js';
+import ActionRow from '../../../components/common/ActionRow';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import ListRow from '../../../components/common/ListRow';
 import Loaded from '../../../components/common/Loaded';
-import Row from '../../../components/common/Row';
 import ShowMore from '../../../components/common/ShowMore';
 import Text from '../../../components/common/Text';
 import { useInvites, useRevokeInvite } from '../../../hooks/useAgency';
@@ -14,22 +13,18 @@ import { copyText } from '../../../services/clipboard';
 import { labelOf } from '../../../utils/options';
 import InviteBatchDialog from './InviteBatchDialog';
 
-const InviteRow = ({ invite: { code, role, expiresAt, email } }) => {
+const InviteRow = ({ invite: { code, role, expiresAt } }) => {
   const { timeZone } = useSession();
   const write = useRevokeInvite(code);
   const button = (label) => ({ label, variant: 'plain', 'aria-label': `${label} ${code}` });
   return (
-    <ListRow
-      flat
+    <ActionRow
       title={code}
-      lines={[email, `${labelOf(role)} · until ${formatInstant(expiresAt, timeZone)}`]}
-      aside={
-        <Row gap="xs">
-          <Button {...button('Copy')} small onPress={() => copyText(code, 'Code')} />
-          <Button {...button('Revoke')} small tone="danger" write={write} onPress={write.run} />
-        </Row>
-      }
-    />
+      lines={[`${labelOf(role)} · until ${formatInstant(expiresAt, timeZone)}`]}
+    >
+      <Button {...button('Copy')} small onPress={() => copyText(code, 'Code')} />
+      <Button {...button('Revoke')} small tone="danger" write={write} onPress={write.run} />
+    </ActionRow>
   );
 };
 

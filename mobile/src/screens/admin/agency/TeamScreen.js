@@ -1,7 +1,7 @@
 // The agency's admins, and the invites that are still open.
+import ActionRow from '../../../components/common/ActionRow';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import ListRow from '../../../components/common/ListRow';
 import Loaded from '../../../components/common/Loaded';
 import Page from '../../../components/common/Page';
 import ShowMore from '../../../components/common/ShowMore';
@@ -20,24 +20,22 @@ const AdminRow = ({ admin: { id, name, email, active }, isLast }) => {
   };
   const label = active ? 'Remove' : 'Restore';
   return (
-    <ListRow
-      flat
+    <ActionRow
       title={isSelf ? `${name} (you)` : name}
       lines={[name !== email && email, !active && 'Removed, and cannot sign in']}
-      aside={
-        !(active && isLast) && (
-          <Button
-            small
-            variant="plain"
-            tone={active ? 'danger' : 'info'}
-            label={label}
-            aria-label={`${label} ${name}`}
-            write={write}
-            onPress={async () => (!active || (await confirm(question))) && write.run(!active)}
-          />
-        )
-      }
-    />
+    >
+      {!(active && isLast) && (
+        <Button
+          small
+          variant="plain"
+          tone={active ? 'danger' : 'info'}
+          label={label}
+          aria-label={`${label} ${name}`}
+          write={write}
+          onPress={async () => (!active || (await confirm(question))) && write.run(!active)}
+        />
+      )}
+    </ActionRow>
   );
 };
 

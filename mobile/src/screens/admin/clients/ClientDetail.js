@@ -23,7 +23,7 @@ const Summary = ({ client }) => {
   const open = (screen) => () => navigation.navigate(screen, { clientId: client.id });
   const needs = client.requiredCredentials.map((types) => joinWords(types, 'or'));
   return (
-    <Card title={client.name} emoji="🏥">
+    <Card title={client.name} emoji="🏛️">
       <Facts
         rows={[
           ['Bill rate', hourly(client.billRate, currency) || 'No default'],

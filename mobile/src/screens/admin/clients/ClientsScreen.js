@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { countOf } from '#domain/words.js';
 import Button from '../../../components/common/Button';
+import Card from '../../../components/common/Card';
 import EmptyState from '../../../components/common/EmptyState';
 import FilterTabs from '../../../components/common/FilterTabs';
 import ListRow from '../../../components/common/ListRow';
@@ -33,7 +34,7 @@ const Clients = ({ header, search, adding, onAdded }) => {
     <SplitView
       selection={selection}
       detail={(id) => <ClientDetail id={id} />}
-      emoji="🏥"
+      emoji="🏛️"
       prompt="Choose a client to see its sites, rates and lists"
     >
       <PagedList
@@ -41,7 +42,7 @@ const Clients = ({ header, search, adding, onAdded }) => {
         header={header}
         renderItem={(client) => (
           <ListRow
-            emoji="🏥"
+            emoji="🏛️"
             title={client.name}
             lines={[summary(client)]}
             selected={client.id === selection.selectedId}
@@ -53,7 +54,7 @@ const Clients = ({ header, search, adding, onAdded }) => {
             NO_MATCH
           ) : (
             <EmptyState
-              emoji="🏥"
+              emoji="🏛️"
               title="No clients yet"
               message="Add one with its sites and rates, and its jobs take a few taps to book."
             />
@@ -72,7 +73,14 @@ const Consumers = ({ header, search, adding, onAdded }) => (
       width="form"
       header={header}
       renderItem={(entry) => (
-        <ListEntryRow entry={entry} title={`${entry.consumerName}: ${entry.providerName}`} />
+        <Card>
+          <ListEntryRow
+            entry={entry}
+            title={entry.providerName}
+            owner={entry.consumerName}
+            divided={false}
+          />
+        </Card>
       )}
       empty={
         search ? (

@@ -1,13 +1,12 @@
 // One provider on a preferred or do-not-send list.
 import { LIST_LABELS } from '#domain/clients/schemas.js';
+import ActionRow from '../../../components/common/ActionRow';
 import Button from '../../../components/common/Button';
-import ListRow from '../../../components/common/ListRow';
 import Pill from '../../../components/common/Pill';
-import Row from '../../../components/common/Row';
 import { useTakeOffList } from '../../../hooks/useClients';
 import { confirm } from '../../../store/questionStore';
 
-const ListEntryRow = ({ entry, title, flat }) => {
+const ListEntryRow = ({ entry, title, owner, divided }) => {
   const write = useTakeOffList(entry.id);
   const bars = entry.list === 'do-not-send';
   const remove = async () => {
@@ -19,24 +18,21 @@ const ListEntryRow = ({ entry, title, flat }) => {
     if (!bars || (await confirm(question))) write.run();
   };
   return (
-    <ListRow
-      {...{ title, flat }}
-      lines={[entry.note]}
-      aside={
-        <Row gap="xs">
-          <Pill label={LIST_LABELS[entry.list]} tone={bars ? 'danger' : 'success'} />
-          <Button
-            small
-            variant="plain"
-            tone="danger"
-            label="Remove"
-            aria-label={`Remove ${title}`}
-            write={write}
-            onPress={remove}
-          />
-        </Row>
-      }
-    />
+    <ActionRow
+      {...{ title, divided }}
+      lines={[owner && `For ${owner}`, entry.note]}
+      tag={<Pill label={LIST_LABELS[entry.list]} tone={bars ? 'danger' : 'success'} />}
+    >
+      <Button
+        small
+        variant="plain"
+        tone="danger"
+        label="Remove"
+        aria-label={`Remove ${title}${owner ? ` for ${owner}` : ''}`}
+        write={write}
+        onPress={remove}
+      />
+    </ActionRow>
   );
 };
 

@@ -12,7 +12,7 @@ import ListEntryRow from './ListEntryRow';
 const Entries = ({ list, titleOf }) => (
   <>
     {list.items.map((entry) => (
-      <ListEntryRow key={entry.id} flat entry={entry} title={titleOf(entry)} />
+      <ListEntryRow key={entry.id} entry={entry} title={titleOf(entry)} />
     ))}
     <ShowMore list={list} />
   </>
@@ -22,13 +22,7 @@ const ListsCard = ({ title, owner }) => {
   const list = useListEntries(owner);
   const [adding, setAdding] = useState(false);
   return (
-    <Card
-      title={title}
-      emoji="⭐"
-      aside={
-        <Button small variant="outline" label="Add to a list" onPress={() => setAdding(true)} />
-      }
-    >
+    <Card title={title} emoji="⭐">
       <Loaded query={list}>
         {() =>
           list.items.length ? (
@@ -38,6 +32,7 @@ const ListsCard = ({ title, owner }) => {
           )
         }
       </Loaded>
+      <Button small variant="outline" label="Add to a list" onPress={() => setAdding(true)} />
       {adding && <ListEntryDialog owner={owner} onClose={() => setAdding(false)} />}
     </Card>
   );

@@ -2,10 +2,9 @@
 import { useState } from 'react';
 import { siteSchema } from '#domain/clients/schemas.js';
 import { PRECISION_LABELS } from '#domain/geo/precision.js';
+import ActionRow from '../../../components/common/ActionRow';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import ListRow from '../../../components/common/ListRow';
-import Row from '../../../components/common/Row';
 import Text from '../../../components/common/Text';
 import Field from '../../../components/forms/Field';
 import FormDialog from '../../../components/forms/FormDialog';
@@ -47,17 +46,13 @@ const SiteRow = ({ client, site, onEdit }) => {
   };
   const button = (label) => ({ label, variant: 'plain', 'aria-label': `${label} ${site.name}` });
   return (
-    <ListRow
-      flat
+    <ActionRow
       title={site.name}
       lines={[site.address, PRECISION_LABELS[site.locationPrecision], site.arrivalNotes]}
-      aside={
-        <Row gap="xs">
-          <Button {...button('Edit')} small onPress={onEdit} />
-          <Button {...button('Remove')} small tone="danger" write={write} onPress={remove} />
-        </Row>
-      }
-    />
+    >
+      <Button {...button('Edit')} small onPress={onEdit} />
+      <Button {...button('Remove')} small tone="danger" write={write} onPress={remove} />
+    </ActionRow>
   );
 };
 

@@ -2,9 +2,9 @@
 import { useState } from 'react';
 import { redeemSchema } from '#domain/accounts/schemas.js';
 import { countOf } from '#domain/words.js';
+import ActionRow from '../../../components/common/ActionRow';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import ListRow from '../../../components/common/ListRow';
 import Loaded from '../../../components/common/Loaded';
 import Pill from '../../../components/common/Pill';
 import Field from '../../../components/forms/Field';
@@ -37,15 +37,15 @@ const JoinDialog = ({ onClose }) => {
 };
 
 const AgencyRow = ({ agency }) => (
-  <ListRow
-    flat
+  <ActionRow
     title={agency.name}
     lines={[
       labelOf(agency.role),
       agency.pendingOffers > 0 && `${countOf(agency.pendingOffers, 'offer')} waiting`,
     ]}
-    aside={agency.current ? <Pill label="Current" tone="info" /> : <SwitchButton agency={agency} />}
-  />
+  >
+    {agency.current ? <Pill label="Current" tone="info" /> : <SwitchButton agency={agency} />}
+  </ActionRow>
 );
 
 const AgenciesCard = () => {
