@@ -1,5 +1,6 @@
 // What the assignment editor suggests as a dispatcher types.
 import { languageName, languagesOf } from '#domain/languages/languages.js';
+import { useCredentialTypes } from './useCredentialTypes';
 import { useProviders } from './useProviders';
 import { useRecord } from './useServerData';
 import { useSession } from './useSession';
@@ -17,12 +18,10 @@ export const useClientSuggestions = (typed) => useNamed('/clients', typed, ['cli
 export const useConsumerSuggestions = (typed) => useNamed('/consumers', typed, ['assignment']);
 
 export const useCredentialSuggestions = () =>
-  useRecord('/credential-types', { live: ['credential-type'] }).data?.items.map(
-    ({ name, aliases }) => ({
-      label: name,
-      keywords: aliases.join(' '),
-    }),
-  ) ?? [];
+  useCredentialTypes().data?.items.map(({ name, aliases }) => ({
+    label: name,
+    keywords: aliases.join(' '),
+  })) ?? [];
 
 /** Pairs with the agency's working language, those that most of its providers speak first. */
 export const useLanguagePairSuggestions = () => {

@@ -6,7 +6,7 @@ import { FeaturesContext } from '../hooks/useFeatures';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import Slot from '../screens/common/Slot';
 import { createQueryCache } from '../services/queryCache';
-import { useSessionStore } from '../store/sessionStore';
+import { isSignedInAs } from '../store/sessionStore';
 import Container from './Container';
 import { featuresFor } from './featuresFor';
 import RoleNavigator from './RoleNavigator';
@@ -20,9 +20,7 @@ const LiveUpdates = () => {
 const Workspace = ({ user }) => {
   const features = useMemo(() => featuresFor(user.role), [user.role]);
   const linking = useMemo(() => linkingFor(features), [features]);
-  const [cache] = useState(() =>
-    createQueryCache(user, () => useSessionStore.getState().me?.user?.id === user.id),
-  );
+  const [cache] = useState(() => createQueryCache(user, () => isSignedInAs(user)));
   useEffect(() => () => cache.client.clear(), [cache]);
 
   return (

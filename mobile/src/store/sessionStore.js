@@ -74,6 +74,8 @@ export const restoreSession = async () => {
   setState({ ready: true });
 };
 
+export const isSignedInAs = ({ id }) => getState().me?.user?.id === id && !getState().expired;
+
 /** The time by the server's clock, since a device's own may be wrong. */
 export const currentInstant = () =>
   new Date(Date.now() + (getState().me?.clockOffsetMs || 0)).toISOString();

@@ -28,6 +28,7 @@ const SENTENCES = {
   'auto-offer-started': () => 'Auto-offer started',
   'auto-offer-stopped': () => 'Auto-offer stopped',
   'auto-offer-ended': () => 'Auto-offer ended',
+  'cancellation-waived': () => 'Cancellation charge waived',
   'risk-cleared': () => 'No longer at risk',
 };
 

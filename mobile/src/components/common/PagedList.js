@@ -1,12 +1,12 @@
 // A screen that is a list from useList: `header` scrolls with it, and more loads near the end.
 // `width` and `footer` are as on a Page.
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import theme from '../../utils/theme';
 import Footer, { columnOf } from './Footer';
 import Loaded from './Loaded';
 import PullToRefresh from './PullToRefresh';
 import Spinner from './Spinner';
+import VirtualList from './VirtualList';
 
 const idOf = ({ id }) => id;
 
@@ -21,7 +21,7 @@ const PagedList = ({
   keyOf = idOf,
 }) => (
   <>
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
@@ -32,7 +32,6 @@ const PagedList = ({
       ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={list.refetch} />}
       contentContainerStyle={styles.content}

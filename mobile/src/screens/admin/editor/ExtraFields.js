@@ -9,6 +9,7 @@ import Toggle from '../../../components/forms/Toggle';
 import WhenBox from '../../../components/forms/WhenBox';
 import { useConsumerSuggestions } from '../../../hooks/useSuggestions';
 import { optionsFrom } from '../../../utils/options';
+import RequirementsField from '../../common/credentials/RequirementsField';
 
 const ExtraFields = ({ form }) => {
   const [mode, serviceType, consumerName] = useWatch({
@@ -59,6 +60,13 @@ const ExtraFields = ({ form }) => {
           hint="Book a short slot for the delivery, so the days before stay free."
         />
       )}
+      <Field
+        form={form}
+        name="requiredCredentials"
+        as={RequirementsField}
+        label="Further credentials"
+        hint="On top of what the agency and the client require."
+      />
       <Field form={form} name="urgent" as={Toggle} label="Urgent" />
       <Field
         form={form}
