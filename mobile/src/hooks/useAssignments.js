@@ -16,7 +16,8 @@ export const useAssignmentCounts = (params) =>
   useRecord('/assignment-counts', { params, live, placeholderData: (earlier) => earlier });
 
 // The clock alone can bring a job onto this list.
-export const useAttention = () => useList('/attention', { live, refetchInterval: 60_000 });
+export const useAttention = () =>
+  useList('/attention', { params: { limit: 100 }, live, refetchInterval: 60_000 });
 
 const listedCopy = (client, id) =>
   [

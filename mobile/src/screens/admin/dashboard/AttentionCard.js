@@ -1,9 +1,13 @@
 // The jobs that need a dispatcher, each with its next action.
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { allows } from '#domain/assignments/states.js';
+import { groupBy } from '#domain/records.js';
 import { formatSpan } from '#domain/time/format.js';
+import { countOf } from '#domain/words.js';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
+import Disclosure from '../../../components/common/Disclosure';
 import Loaded from '../../../components/common/Loaded';
 import Notice from '../../../components/common/Notice';
 import ShowMore from '../../../components/common/ShowMore';
@@ -31,10 +35,19 @@ const NEXT_ACTIONS = {
   'never-checked-in': SET_TIMES,
 };
 
+const nextAction = (kind, job) =>
+  NEXT_ACTIONS[kind].screen === 'Match' && !allows(job, 'reassign')
+    ? { ...CONTACT, tone: NEXT_ACTIONS[kind].tone }
+    : NEXT_ACTIONS[kind];
+
+// One lapsed credential or one declined series would otherwise fill the card.
+const causeOf = ({ kind, message, assignment: { id, providerId, seriesId, teamId } }) =>
+  [kind, providerId ? providerId + message : (seriesId ?? teamId ?? id)].join();
+
 const Concern = ({ concern: { kind, message, assignment: job } }) => {
   const navigation = useNavigation();
   const { timeZone } = useSession();
-  const { label, screen, dialog, tone } = NEXT_ACTIONS[kind];
+  const { label, screen, dialog, tone } = nextAction(kind, job);
   const title = job.teamId ? `${job.title}, ${seatOf(job)}` : job.title;
   const act = () =>
     navigation.navigate(screen, { id: screen === 'Provider' ? job.providerId : job.id, dialog });
@@ -56,19 +69,43 @@ const Concern = ({ concern: { kind, message, assignment: job } }) => {
   );
 };
 
+const Cause = ({ concerns }) => {
+  const [open, setOpen] = useState(false);
+  return (
+    <Stack gap="xs">
+      {(open ? concerns : concerns.slice(0, 1)).map((concern) => (
+        <Concern key={concern.assignmentId} concern={concern} />
+      ))}
+      {concerns.length > 1 && (
+        <Disclosure
+          label={`${countOf(concerns.length - 1, 'more job')} like this`}
+          open={open}
+          onChange={setOpen}
+        />
+      )}
+    </Stack>
+  );
+};
+
 const AttentionCard = () => {
   const list = useAttention();
   const [showsAll, setShowsAll] = useState(false);
   const firstShown = useWide() ? 6 : 3;
-  const shown = showsAll ? list.items : list.items.slice(0, firstShown);
-  const hidden = list.items.length - shown.length;
+  const causes = [
+    ...groupBy(
+      list.items.map((concern) => ({ ...concern, cause: causeOf(concern) })),
+      'cause',
+    ),
+  ];
+  const shown = showsAll ? causes : causes.slice(0, firstShown);
+  const hidden = causes.length - shown.length;
   return (
     <Card title="Needs attention" emoji="🚨">
       <Loaded query={list}>
         {() => (
           <Stack gap="sm">
-            {shown.map((concern) => (
-              <Concern key={concern.kind + concern.assignmentId} concern={concern} />
+            {shown.map(([cause, concerns]) => (
+              <Cause key={cause} concerns={concerns} />
             ))}
             {!shown.length && <Text muted>Nothing needs you right now.</Text>}
             {hidden > 0 && (
@@ -78,7 +115,7 @@ const AttentionCard = () => {
                 onPress={() => setShowsAll(true)}
               />
             )}
-            {showsAll && <ShowMore list={list} />}
+            {!hidden && <ShowMore list={list} />}
           </Stack>
         )}
       </Loaded>
