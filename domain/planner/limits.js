@@ -1,0 +1,13 @@
+// How large a plan may be, and how much effort it gets.
+
+export const MAX_OPEN_SEATS = 5000;
+/** Open seats times active providers. */
+export const MAX_PAIRINGS = 8_000_000;
+/** Accepted jobs that one rescue may move. */
+export const MAX_RESCUE_MOVES = 4;
+
+const STEPS_PER_SEAT = 800_000;
+const MOST_STEPS = 2.5e9;
+
+/** Effort follows from size and never from the clock, so the same jobs give the same plan. */
+export const workFor = (seatCount) => Math.min(MOST_STEPS, STEPS_PER_SEAT * seatCount);
