@@ -1,13 +1,14 @@
 // Starting, following and cancelling a plan. Nothing here changes a job or tells a provider.
 import { MAX_OPEN_SEATS, MAX_PAIRINGS } from '#domain/planner/limits.js';
 import { plannerProblem } from '#domain/planner/problems.js';
+import { isBusy } from '#domain/planner/states.js';
 import { groupBy, pick } from '#domain/records.js';
 import { countOf } from '#domain/words.js';
 import { newId, sliceOf } from '../../db/rows.js';
 import { providerRows } from '../providers/providerQueries.js';
 import { allProviders, spanOf } from '../providers/roster.js';
 import { calendarsOf, periodOf } from '../schedule/calendarService.js';
-import { currentPlan, deletePlan, findPlan, isBusy, replacePlan, updatePlan } from './planStore.js';
+import { currentPlan, deletePlan, findPlan, replacePlan, updatePlan } from './planStore.js';
 import { planInThread } from './planThreads.js';
 import { letOthersIn, loadProviders, loadSeats, openJobRows } from './seatQueries.js';
 

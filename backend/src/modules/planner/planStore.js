@@ -1,10 +1,6 @@
-// An agency's one current plan: running, then ready or failed, then sending and sent.
+// An agency's one current plan.
 import { plannerProblem } from '#domain/planner/problems.js';
-import { minutesBetween } from '#domain/time/instants.js';
-
-// Whoever works on a plan touches its row every moment, so a silent one lost its server.
-const ABANDONED_MINUTES = 0.5;
-const IF_ABANDONED = { running: 'failed', sending: 'ready' };
+import { planStatusAt } from '#domain/planner/states.js';
 
 const SUMMARY = ['id', 'status', 'progress', 'request', 'outcome', 'updatedAt'];
 
@@ -15,9 +11,7 @@ export const currentPlan = async ({ db, agency, now }, { withProposal } = {}) =>
     .select(withProposal ? [...SUMMARY, 'proposal'] : SUMMARY)
     .where('agencyId', '=', agency.id)
     .executeTakeFirst();
-  if (!plan) return null;
-  const isAbandoned = minutesBetween(plan.updatedAt, now) > ABANDONED_MINUTES;
-  return { ...plan, status: (isAbandoned && IF_ABANDONED[plan.status]) || plan.status };
+  return plan ? { ...plan, status: planStatusAt(plan, now) } : null;
 };
 
 export const findPlan = async (ctx, id, options) => {
@@ -25,8 +19,6 @@ export const findPlan = async (ctx, id, options) => {
   if (plan?.id !== id) throw plannerProblem('plan_replaced');
   return plan;
 };
-
-export const isBusy = (plan) => Boolean(plan && IF_ABANDONED[plan.status]);
 
 export const deletePlan = async (ctx, id) => {
   await ctx.db.deleteFrom('plans').where('agencyId', '=', ctx.agency.id).execute();
