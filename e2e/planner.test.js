@@ -106,7 +106,7 @@ describe('on a small phone', () => {
 
   test('Rescue frees the only Somali interpreter once it is approved', async () => {
     await assign(admin, spanish, both);
-    const phone = await open(admin, { path: `assignments/match/${somali.id}`, ...SMALL });
+    const phone = await open(admin, { path: `assignments/job/${somali.id}/match`, ...SMALL });
     await phone.sees(`Sample Plain takes over ${spanish.reference} from Sample Both`);
     expect(await phone.violations()).toEqual([]);
     await phone.screenshot('plan-rescue');

@@ -7,7 +7,7 @@ import { plannerProblem } from '#domain/planner/problems.js';
 import { indexBy, pick, unique } from '#domain/records.js';
 import { whereIn } from '../../db/rows.js';
 import { assignmentRows } from '../assignments/assignmentStore.js';
-import { tellProviders, writeOffers } from '../offers/offerService.js';
+import { sendOffers } from '../offers/offerService.js';
 import { candidatesById, spanOf } from '../providers/roster.js';
 import { findPlan, updatePlan } from './planStore.js';
 import { letOthersIn, loadSeats } from './seatQueries.js';
@@ -49,10 +49,9 @@ const sendTeams = async (ctx, teams) => {
       if (reasons.some(Boolean)) {
         const reason = reasons[index] ?? 'Another seat of its team was skipped';
         skipped.push({ assignmentId: job.id, ...pick(job, ['reference', 'title']), reason });
-      } else sent.push(...(await writeOffers(ctx, job, [provider])));
+      } else sent.push(await sendOffers(ctx, job, [provider]));
     }
   }
-  await tellProviders(ctx, 'offer', sent);
   return { sent: sent.length, skipped };
 };
 
