@@ -13,7 +13,7 @@ test("a dispatcher plans the demo agency's week, edits it and sends it, and the 
   const demo = await fillDemo(server.runtime);
   const admin = apiClient(server.url, demo.admin.token);
   const proposal = async () => (await admin.get('/plans/current')).plan.proposal;
-  const desk = await open(admin, { path: 'plan/plan', viewport: DESKTOP });
+  const desk = await open(admin, { path: 'plan', viewport: DESKTOP });
   await desk.sees('Make a plan');
   expect(await desk.violations()).toEqual([]);
   await desk.screenshot('plan-form');
@@ -88,7 +88,7 @@ describe('on a small phone', () => {
 
   test('a leftover says why, and what changed before sending is listed', async () => {
     await newJob(admin, { title: 'Second intake', languagePair: 'Somali' });
-    const phone = await open(admin, { path: 'plan/plan', ...SMALL });
+    const phone = await open(admin, { path: 'plan', ...SMALL });
     await phone.press('Make a plan');
     await phone.sees('2 of 3 jobs filled');
     await phone.sees('No plan could fill more hours.');
