@@ -1,11 +1,10 @@
 // The one way that a list leaves as a spreadsheet.
-import { pipeline } from 'node:stream/promises';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { NEEDS_GUARD } from '#domain/spreadsheets/textGuard.js';
 import { localDate, localTime } from '#domain/time/calendar.js';
 import { pageOf } from '../../db/rows.js';
-import { RawReply } from '../../middleware/mountRoute.js';
+import { streamedReply } from './streamedReply.js';
 
 const PAGE_ROWS = 500;
 // Without this mark Excel reads the file in the computer's own code page.
@@ -39,25 +38,21 @@ async function* csvText(columns, pages) {
  * of the record. `pages` yields lists of records: `[records]`, or `pagesOf(...)` for a long query.
  */
 export const csvReply = (name, columns, pages) =>
-  new RawReply(async (response) => {
-    response.attachment(`${name}.csv`);
-    try {
-      await pipeline(csvText(columns, pages), response);
-    } catch (error) {
-      // A cancelled download is nobody's fault.
-      if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') throw error;
-    }
-  });
+  streamedReply((response) => response.attachment(`${name}.csv`), csvText(columns, pages));
 
-/** Every row of a query, a page at a time, holding no connection in between. Ordered as by `pageOf`. */
-export async function* pagesOf(query, columns, direction) {
+/** The items of each page that `list({limit, cursor})` gives. */
+export async function* everyPage(list) {
   let cursor;
   do {
-    const page = await pageOf(query, { limit: PAGE_ROWS, cursor }, columns, direction);
+    const page = await list({ limit: PAGE_ROWS, cursor });
     yield page.items;
     cursor = page.nextCursor;
   } while (cursor);
 }
+
+/** Every row of a query, a page at a time, holding no connection in between. Ordered as by `pageOf`. */
+export const pagesOf = (query, columns, direction) =>
+  everyPage((page) => pageOf(query, page, columns, direction));
 
 /** An instant as the agency's date and time, in a form that spreadsheets take for one. */
 export const localCell = (instant, { timeZone }) =>
