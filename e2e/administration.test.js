@@ -20,7 +20,8 @@ test('a client is saved with its rates, requirement and pinned site', async () =
   await admin.press('Add client');
   await admin.fill('Client name', 'Sample Court');
   await admin.fill('Bill rate', 'a lot');
-  await admin.select('One of these', 'RID SC:L');
+  await admin.press('Add a requirement');
+  await admin.press('RID SC:L');
   await admin.press('Save');
   await admin.sees(/^Bill rate must be a number/);
   await admin.fill('Bill rate', '110');

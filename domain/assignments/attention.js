@@ -4,10 +4,14 @@ import { addHours, addMinutes, minutesBetween } from '../time/instants.js';
 import { isBooked, isUnfilled } from './states.js';
 
 export const STARTING_SOON_HOURS = 48;
+const IMMINENT_HOURS = 2;
 const LATE_CHECK_IN_MINUTES = 10;
 const OVERDUE_CHECK_OUT_MINUTES = 30;
 
-const since = (instant, now) => formatDuration(minutesBetween(instant, now));
+const since = (instant, now) => {
+  const minutes = minutesBetween(instant, now);
+  return formatDuration(minutes > IMMINENT_HOURS * 60 ? Math.round(minutes / 60) * 60 : minutes);
+};
 const stillToFill = (job, now) => isUnfilled(job) && job.end > now;
 const leftOpen = (reason) => (job, now) =>
   stillToFill(job, now) && job.status === 'open' && job.unfilledReason === reason;
@@ -73,15 +77,25 @@ const CONCERNS = [
   },
 ];
 
-/** `{job, kind, message}` for each concern, keeping the order of `jobs` within a kind. An unfilled job is listed once. */
-export const concernsAbout = (jobs, now) => {
-  const listed = new Set();
-  return CONCERNS.flatMap(({ kind, applies, message }) =>
-    jobs
-      .filter((job) => applies(job, now) && !(isUnfilled(job) && listed.has(job.id)))
-      .map((job) => {
-        listed.add(job.id);
-        return { job, kind, message: message(job, now) };
-      }),
-  );
+const FIRST_UNFILLED_POSITION = CONCERNS.findIndex(({ kind }) => kind === 'returned');
+
+/** Unfilled jobs stand together, whatever left them so: at the very top once they are close. */
+const urgencyOf = (job, position, now) => {
+  if (!isUnfilled(job)) return position;
+  return job.start <= addHours(now, IMMINENT_HOURS) ? -1 : FIRST_UNFILLED_POSITION;
 };
+
+/** `{job, kind, message}` for each concern, keeping the order of `jobs` among the equally urgent. */
+export const concernsAbout = (jobs, now) =>
+  jobs
+    .flatMap((job) =>
+      CONCERNS.filter(({ applies }) => applies(job, now))
+        .slice(0, isUnfilled(job) ? 1 : undefined)
+        .map((concern) => ({
+          job,
+          concern,
+          urgency: urgencyOf(job, CONCERNS.indexOf(concern), now),
+        })),
+    )
+    .sort((a, b) => a.urgency - b.urgency)
+    .map(({ job, concern: { kind, message } }) => ({ job, kind, message: message(job, now) }));

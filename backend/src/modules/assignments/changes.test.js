@@ -178,6 +178,20 @@ describe('the board', () => {
     expect(await attentionKinds(admin)).toEqual(['unfilled', 'unfilled']);
   });
 
+  test('unfilled jobs need attention by start, and those about to begin before all else', async () => {
+    await act(holder, 'return', job);
+    await newJob(admin, { start: at('01-12 12:20'), end: at('01-12 13:00') });
+    await newJob(admin, { start: at('01-11 07:50'), end: at('01-11 09:00') });
+    await edit(admin, await bookedJob(admin, holder), { languagePair: 'French' });
+    expect((await admin.get('/attention')).items.map(({ message }) => message)).toEqual([
+      'Unfilled, and began 10 min ago',
+      'At risk: Does not work in French',
+      'Unfilled, and starts in 28 h',
+      'Returned by the provider',
+      'The provider has not acknowledged a change',
+    ]);
+  });
+
   test("a provider's job is upcoming until it ends", async () => {
     expect(await titles('when=upcoming', holder)).toEqual([job.title]);
     server.clock.set(job.end);

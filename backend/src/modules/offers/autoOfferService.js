@@ -47,7 +47,7 @@ export const stopAutoOffer = async (ctx, id) => {
     await changeAssignment(ctx, job, { autoOffer: null }, { action: 'auto-offer-stopped' });
 };
 
-export const sweepOffers = async (runtime) => {
+export const sweepOffers = async (runtime, signal) => {
   const { db, clock } = runtime;
   const lapsed = db
     .selectFrom('offers')
@@ -59,6 +59,7 @@ export const sweepOffers = async (runtime) => {
     .select(['id', 'agencyId'])
     .where('autoOffer', 'is not', null);
   for (const { id, agencyId } of await lapsed.union(running).execute()) {
+    if (signal?.aborted) return;
     // One job's failure must not hold up those behind it at every sweep.
     await runtime
       .write({ agency: { id: agencyId } }, (ctx) => advanceOffers(ctx, id))

@@ -39,7 +39,7 @@ export const notEligible = (provider, needs) =>
   });
 
 /** Writes offers to those of `providers` who have none pending. Returns a `{...job, providerId}` for each. */
-const writeOffers = async (ctx, job, providers, { automatic } = {}) => {
+export const writeOffers = async (ctx, job, providers, { automatic } = {}) => {
   const pending = await pendingOffersOf(ctx, job);
   const fresh = providers.filter(({ id }) => !pending.some(({ providerId }) => providerId === id));
   checkOfferable(job, pending.length + fresh.length, ctx.now);

@@ -14,7 +14,6 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
 import { languageOptions } from '../../../utils/options';
 import Slot from '../../common/Slot';
-import RequirementsInput from '../clients/RequirementsInput';
 import ZoneAndCurrencyFields from './ZoneAndCurrencyFields';
 
 const TEAM_LENGTHS = [45, 60, 75, 90, 120, 180, 240];
@@ -76,12 +75,6 @@ const SettingsForm = () => {
         as={Toggle}
         label="Staff first"
         hint="Staff rank above contractors who are about as near."
-      />
-      <Field
-        form={form}
-        name="requiredCredentials"
-        as={RequirementsInput}
-        hint="For every job of the agency, booked ones included."
       />
       <Submit form={form} label="Save settings" />
     </Card>

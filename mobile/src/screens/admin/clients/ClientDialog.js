@@ -6,7 +6,7 @@ import FormDialog from '../../../components/forms/FormDialog';
 import { useSaveClient } from '../../../hooks/useClients';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
-import RequirementsInput from './RequirementsInput';
+import RequirementsField from '../../common/credentials/RequirementsField';
 
 const BLANK = { name: '', billRate: '', payRate: '', requiredCredentials: [] };
 
@@ -32,7 +32,7 @@ const ClientDialog = ({ client = BLANK, onSaved, onClose }) => {
       <Field
         form={form}
         name="requiredCredentials"
-        as={RequirementsInput}
+        as={RequirementsField}
         hint="For all of this client's jobs, booked ones included."
       />
     </FormDialog>
