@@ -94,16 +94,15 @@ test('a long thread opens on its newest message, follows new ones, and pages bac
   await post(admin, 'Message 71');
   await isInView('Message 71');
 
-  const scrollToTop = () =>
-    phone.byRole('group', 'Messages').evaluate((list) => list.scrollTo(0, 0));
-  await scrollToTop();
   await phone.press('Earlier messages');
   await phone.seesNo('Earlier messages');
   await isInView('Message 21');
-  await eventually(async () => {
-    await scrollToTop();
-    expect(await phone.text('Message 1').count()).toBe(1);
-  });
+  await post(admin, 'Message 72');
+  await phone.sees('Message 72');
+  await isInView('Message 21');
+  expect(await phone.text(/^Message \d+$/).allTextContents()).toEqual(
+    Array.from({ length: 72 }, (_, index) => `Message ${index + 1}`),
+  );
 
   await phone.fill('Message', 'x'.repeat(2001));
   await phone.sees(/2001 of 2000 characters/);

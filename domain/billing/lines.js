@@ -3,6 +3,7 @@ import { amountOf } from '../money/amounts.js';
 import { pick } from '../records.js';
 import { formatDuration } from '../time/format.js';
 import { minutesBetween } from '../time/instants.js';
+import { isLateCancellation } from './terms.js';
 
 export const EXTRA_KINDS = ['mileage', 'expense'];
 export const isExtra = ({ kind }) => EXTRA_KINDS.includes(kind);
@@ -10,7 +11,7 @@ export const isExtra = ({ kind }) => EXTRA_KINDS.includes(kind);
 export const LINE_LABELS = {
   service: 'Service',
   minimum: 'Minimum duration',
-  cancellation: 'Late cancellation',
+  cancellation: 'Cancellation',
   mileage: 'Mileage',
   expense: 'Expense',
 };
@@ -41,7 +42,8 @@ const DESCRIPTIONS = {
   service: ({ title }) => title,
   minimum: ({ billingTerms }) =>
     `Top-up to the ${formatDuration(billingTerms.minimumMinutes)} minimum`,
-  cancellation: ({ title }) => `${LINE_LABELS.cancellation}: ${title}`,
+  cancellation: (job) =>
+    `${isLateCancellation(job, job.cancelledAt) ? 'Late cancellation' : 'Cancellation'}: ${job.title}`,
 };
 
 // A line keeps its own copy, so that a document reads the same whatever happens to the job.

@@ -129,7 +129,9 @@ describe('terms', () => {
     await cancel(waived, { billable: false });
     expect((await provider.get('/invoices/billable')).items).toMatchObject([{ id: late.id }]);
     expect(figures(await draftInvoice(provider, [late]))).toEqual([['cancellation', '1', '40.00']]);
-    expect(figures(await bill())).toEqual([['cancellation', '1', '75.00']]);
+    expect((await bill()).lines).toMatchObject([
+      { description: 'Late cancellation: Cardiology visit', quantity: '1', amount: '75.00' },
+    ]);
   });
 
   test('waiving a cancellation takes it off a draft, and waits for a bill to be voided', async () => {

@@ -1,4 +1,5 @@
 // One line of an invoice or bill: what it is for, booked beside actual time, and its arithmetic.
+import { memo } from 'react';
 import { formatQuantity, isExtra, LINE_LABELS } from '#domain/billing/lines.js';
 import { isFar } from '#domain/billing/timeFlags.js';
 import { formatFigure } from '#domain/money/amounts.js';
@@ -66,4 +67,5 @@ const LineDetails = ({ line, timeZone, reference }) => (
   </Stack>
 );
 
-export default LineDetails;
+// The editor redraws hundreds of these at each tick.
+export default memo(LineDetails);

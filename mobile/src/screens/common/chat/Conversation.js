@@ -31,19 +31,30 @@ const Subject = ({ id, onRemove }) => {
   );
 };
 
+// It reads the draft itself, so that typing does not redraw the thread.
+const DraftComposer = ({ threadId, onSend, ...props }) => (
+  <Composer
+    {...props}
+    text={useChatStore(({ drafts }) => drafts[threadId] ?? '')}
+    onChange={(typed) => setDraft(threadId, typed)}
+    onSend={(body) => {
+      onSend(body);
+      setDraft(threadId, '');
+    }}
+  />
+);
+
 /** `about` is the job that the next message refers to; `onAboutDone` lets go of it. */
 const Conversation = ({ id, about, onAboutDone }) => {
   const { user, isAdmin, agency } = useSession();
   const query = useThread(id);
   const thread = query.data;
   const { list, messages, outbox, send } = useMessages(id);
-  const text = useChatStore(({ drafts }) => drafts[id] ?? '');
   useMarkRead(thread, list.items[0]?.sequence);
   if (query.error?.status === 404) return <Loaded query={query} />;
 
   const sendTyped = (body) => {
     send({ body, assignmentId: about });
-    setDraft(id, '');
     if (about) onAboutDone();
   };
 
@@ -80,11 +91,10 @@ const Conversation = ({ id, about, onAboutDone }) => {
           {thread?.providerActive === false ? (
             <Notice tone="neutral" message="Reactivate this provider to write to them." />
           ) : (
-            <Composer
-              text={text}
+            <DraftComposer
+              threadId={id}
               autoFocus={Boolean(about)}
               disabled={!outbox}
-              onChange={(typed) => setDraft(id, typed)}
               onSend={sendTyped}
             />
           )}

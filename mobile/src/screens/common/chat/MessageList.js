@@ -1,10 +1,10 @@
 // A thread's messages under their days, resting on the newest.
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { localDate } from '#domain/time/calendar.js';
 import { formatDate, formatTime } from '#domain/time/format.js';
 import Bubble from '../../../components/chat/Bubble';
+import NewestLastList from '../../../components/chat/NewestLastList';
 import Button from '../../../components/common/Button';
 import Text from '../../../components/common/Text';
 import { useToday } from '../../../hooks/useNow';
@@ -12,12 +12,6 @@ import { useSession } from '../../../hooks/useSession';
 import { confirm } from '../../../store/questionStore';
 import theme from '../../../utils/theme';
 import JobMention from './JobMention';
-
-const FOLLOW_NEWEST = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: 0.3,
-  animateAutoScrollToBottom: false,
-};
 
 const DELETE_QUESTION = {
   title: 'Delete this message?',
@@ -40,7 +34,7 @@ const MessageList = ({ providerId, list, messages, outbox }) => {
     if (justWritten) scroller.current.scrollToEnd({ animated: false });
   }, [justWritten]);
 
-  const renderItem = ({ item: message, index }) => {
+  const renderItem = (message, index) => {
     const isOwn = message.senderId === user?.id;
     const day = dayOf(message);
     return (
@@ -66,18 +60,12 @@ const MessageList = ({ providerId, list, messages, outbox }) => {
   };
 
   return (
-    <FlashList
+    <NewestLastList
       ref={scroller}
-      role="group"
-      aria-label="Messages"
-      tabIndex={0}
-      data={messages}
-      keyExtractor={keyOf}
-      renderItem={renderItem}
-      maintainVisibleContentPosition={FOLLOW_NEWEST}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
+      label="Messages"
+      items={messages}
+      {...{ keyOf, renderItem }}
+      header={
         list.hasNextPage && (
           <Button
             variant="plain"
@@ -92,7 +80,6 @@ const MessageList = ({ providerId, list, messages, outbox }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { paddingVertical: theme.space.sm },
   item: {
     width: '100%',
     maxWidth: theme.width.form,
