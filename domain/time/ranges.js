@@ -2,10 +2,14 @@
 
 export const overlaps = (a, b) => a.start < b.end && b.start < a.end;
 
+// Starting a sort costs more than all the rest, for the one range that most lists hold.
+const sortedByStart = (ranges) => ranges.length > 1 ? [...ranges].sort((a, b) => a.start - b.start) : ranges;
+
 /** Sorts ranges, and joins those that overlap or touch. */
 export const mergeRanges = (ranges) => {
-  const merged = [];
-  for (const { start, end } of [...ranges].sort((a, b) => a.start - b.start)) {
+  
+const merged = [];
+  for (const { start, end } of sortedByStart(ranges)) {
     const last = merged.at(-1);
     if (last && start <= last.end) last.end = Math.max(last.end, end);
     else if (start < end) merged.push({ start, end });
@@ -43,9 +47,7 @@ export const lengthWithin = (ranges, span) =>
 /** Gives each range the lowest `lane` in which it overlaps no other. Sorted by start. */
 export const packIntoLanes = (ranges) => {
   const laneEnds = [];
-  return [...ranges]
-    .sort((a, b) => a.start - b.start)
-    .map((range) => {
+  return sortedByStart(ranges).map((range) => {
       const free = laneEnds.findIndex((end) => end <= range.start);
       const lane = free < 0 ? laneEnds.length : free;
       laneEnds[lane] = range.end;

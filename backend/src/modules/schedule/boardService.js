@@ -13,8 +13,8 @@ import { findAssignment } from '../assignments/assignmentStore.js';
 import { loadContinuity, loadNeeds } from '../matching/matchQueries.js';
 import { filterProviders } from '../providers/providerService.js';
 import { allProviders, candidatesFor } from '../providers/roster.js';
-import { calendarsOf, periodOf } from './calendarService.js';
-import { heldJobsOf, unfilledJobs, verifiedCredentialTypes } from './scheduleQueries.js';
+import { byStart, calendarsOf, periodOf } from './calendarService.js';
+import { heldJobsOf, jobsWithIds, unfilledKeys, verifiedCredentialTypes } from './scheduleQueries.js';
 
 const isOnRoster = ({ active, profileComplete }) => active && profileComplete;
 
@@ -104,10 +104,14 @@ export const listBoardRows = async (ctx, query) => {
 
 export const listUnfilled = async (ctx, { serviceType, language, ...query }) => {
   const [code] = language ? resolveLanguages([language], ctx.agency, 'language') : [];
-  const jobs = await unfilledJobs(ctx, periodOf(ctx, query))
+  const keys = await unfilledKeys(ctx, periodOf(ctx, query))
     .$if(Boolean(serviceType), (rows) => rows.where('serviceType', '=', serviceType))
+    .$if(Boolean(code), (rows) => rows.select('languages'))
     .execute();
-  return sliceOf(code ? jobs.filter(({ languages }) => languages.includes(code)) : jobs, query);
+  const chosen = code ? keys.filter(({ languages }) => languages.includes(code)) : keys;
+  const page = sliceOf(chosen.sort(byStart), query);
+  const jobs = await jobsWithIds(ctx, page.items.map(({ id }) => id));
+  return { ...page, items: jobs.sort(byStart) };
 };
 
 export const countStandings = async (ctx) => {

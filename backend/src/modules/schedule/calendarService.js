@@ -2,7 +2,7 @@
 import { availabilityWithin } from '#domain/availability/expand.js';
 import { groupBy } from '#domain/records.js';
 import { addDays, localDate, spanOfDays } from '#domain/time/calendar.js';
-import { instantsOf, rangeOf } from '#domain/time/instants.js';
+import { rangeOf, toInstant } from '#domain/time/instants.js';
 import { clipRanges } from '#domain/time/ranges.js';
 import { whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
@@ -16,7 +16,7 @@ export const periodOf = ({ agency, now }, { from = localDate(now, agency.timeZon
   return { from, to, ...spanOfDays(from, to, agency.timeZone) };
 };
 
-const byStart = (a, b) => (a.start + a.id < b.start + b.id ? -1 : 1);
+export const byStart = (a, b) => ((a.start === b.start ? a.id < b.id : a.start < b.start) ? -1 : 1);
 
 export const calendarsOf = async (ctx, providers, period) => {
   const ids = providers.map(({ id }) => id);
@@ -37,7 +37,10 @@ export const calendarsOf = async (ctx, providers, period) => {
 
   const range = rangeOf(period);
   const expand = availabilityWithin(range, ctx.agency.timeZone);
-  const shown = (ranges) => clipRanges(ranges, range).map(instantsOf);
+  // Most rows share a few times of day, and writing an instant is slow.
+  const written = new Map();
+  const write = (ms) => written.get(ms) ?? written.set(ms, toInstant(ms)).get(ms);
+  const shown = (ranges) => clipRanges(ranges, range).map(({ start, end }) => ({ start: write(start), end: write(end) }));
   return withOtherWork.map(({ id, name, active, languages, bookings }) => {
     const { available, unavailable } = expand(blocks.get(id) ?? []);
     return {

@@ -49,13 +49,16 @@ export const offeredJobsOf = (ctx, providerIds, span) =>
     providerIds,
   );
 
-export const unfilledJobs = (ctx, span) =>
+// Unordered, or SQLite would walk every job of those weeks by date instead of these by status.
+export const unfilledKeys = (ctx, span) =>
   jobsWithin(ctx, span)
-    .select('languages')
+    .clearSelect()
+    .select(['id', 'start'])
     .where('agencyId', '=', ctx.agency.id)
-    .where('status', 'in', UNFILLED_STATUSES)
-    .orderBy('start')
-    .orderBy('id');
+    .where('status', 'in', UNFILLED_STATUSES);
+
+export const jobsWithIds = ({ db }, ids) =>
+  whereIn(db.selectFrom('assignments').select(JOB_COLUMNS), 'id', ids);
 
 export const verifiedCredentialTypes = ({ db, agency }) =>
   db
