@@ -91,6 +91,10 @@ describe('the board', () => {
 
     await tabTo(/^Cardiology visit/, 60);
     await board.sees('1 can take it');
+    await keyboard.press('Escape');
+    await board.seesNo('1 can take it');
+    await tabTo(/^Cardiology visit/, 60);
+    await board.sees('1 can take it');
     await board.sees('Does not work in Spanish');
     await expectAccessible(board);
     await tabTo(/^Give it to B Speaker/, 3);

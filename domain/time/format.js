@@ -1,13 +1,14 @@
 // The one place that turns times into words.
 import moment from 'moment-timezone';
-import { localDate } from './calendar.js';
+import { localDate, localTime } from './calendar.js';
+import { toMs } from './instants.js';
 
 export const WEEKDAY_NAMES = moment.weekdays();
 
 export const formatDate = (date) => moment.utc(date).format('D MMM YYYY');
-export const formatDay = (date) => moment.utc(date).format('ddd D MMM');
-export const formatTime = (instant, timeZone) => moment.tz(instant, timeZone).format('HH:mm');
-export const formatZone = (instant, timeZone) => moment.tz(instant, timeZone).format('z');
+export const formatDay = (date) => moment.utc(toMs(date)).format('ddd D MMM');
+export const formatTime = localTime;
+export const formatZone = (instant, timeZone) => moment.tz.zone(timeZone).abbr(toMs(instant));
 export const formatInstant = (instant, timeZone) =>
   moment.tz(instant, timeZone).format('ddd D MMM, HH:mm z');
 

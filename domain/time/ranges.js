@@ -3,12 +3,12 @@
 export const overlaps = (a, b) => a.start < b.end && b.start < a.end;
 
 // Starting a sort costs more than all the rest, for the one range that most lists hold.
-const sortedByStart = (ranges) => ranges.length > 1 ? [...ranges].sort((a, b) => a.start - b.start) : ranges;
+const sortedByStart = (ranges) =>
+  ranges.length > 1 ? [...ranges].sort((a, b) => a.start - b.start) : ranges;
 
 /** Sorts ranges, and joins those that overlap or touch. */
 export const mergeRanges = (ranges) => {
-  
-const merged = [];
+  const merged = [];
   for (const { start, end } of sortedByStart(ranges)) {
     const last = merged.at(-1);
     if (last && start <= last.end) last.end = Math.max(last.end, end);
@@ -48,9 +48,9 @@ export const lengthWithin = (ranges, span) =>
 export const packIntoLanes = (ranges) => {
   const laneEnds = [];
   return sortedByStart(ranges).map((range) => {
-      const free = laneEnds.findIndex((end) => end <= range.start);
-      const lane = free < 0 ? laneEnds.length : free;
-      laneEnds[lane] = range.end;
-      return { ...range, lane };
-    });
+    const free = laneEnds.findIndex((end) => end <= range.start);
+    const lane = free < 0 ? laneEnds.length : free;
+    laneEnds[lane] = range.end;
+    return { ...range, lane };
+  });
 };

@@ -6,7 +6,7 @@ const ROWS_A_PAGE = 100;
 const JOBS_A_PAGE = 200;
 
 const ROSTER = ['assignment', 'availability', 'provider', 'agency'];
-const ELIGIBILITY = ['client', 'list-entry', 'credential-rules'];
+const ELIGIBILITY = ['client', 'list-entry', 'credential-type'];
 
 const isUnfiltered = (filters) => !Object.values(filters).some(Boolean);
 

@@ -231,7 +231,7 @@ const STEPS = [
   [
     'a credential type',
     () => admin.post('/credential-types', { name: 'Sample pass' }),
-    { 'credential-rules': AGENCY, agency: ADMINS },
+    { 'credential-type': AGENCY },
   ],
   [
     'a message',

@@ -14,7 +14,12 @@ import { loadContinuity, loadNeeds } from '../matching/matchQueries.js';
 import { filterProviders } from '../providers/providerService.js';
 import { allProviders, candidatesFor } from '../providers/roster.js';
 import { byStart, calendarsOf, periodOf } from './calendarService.js';
-import { heldJobsOf, jobsWithIds, unfilledKeys, verifiedCredentialTypes } from './scheduleQueries.js';
+import {
+  heldJobsOf,
+  jobsWithIds,
+  unfilledKeys,
+  verifiedCredentialTypes,
+} from './scheduleQueries.js';
 
 const isOnRoster = ({ active, profileComplete }) => active && profileComplete;
 
@@ -110,7 +115,10 @@ export const listUnfilled = async (ctx, { serviceType, language, ...query }) => 
     .execute();
   const chosen = code ? keys.filter(({ languages }) => languages.includes(code)) : keys;
   const page = sliceOf(chosen.sort(byStart), query);
-  const jobs = await jobsWithIds(ctx, page.items.map(({ id }) => id));
+  const jobs = await jobsWithIds(
+    ctx,
+    page.items.map(({ id }) => id),
+  );
   return { ...page, items: jobs.sort(byStart) };
 };
 

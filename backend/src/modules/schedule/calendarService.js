@@ -30,7 +30,7 @@ export const calendarsOf = async (ctx, providers, period) => {
   );
   const withOtherWork = await withWorkElsewhere(
     ctx,
-    providers.map((provider) => ({ ...provider, bookings: [] })),
+    providers.map(({ authId, sharesBusyTimes }) => ({ authId, sharesBusyTimes, bookings: [] })),
     period,
     ({ sharesBusyTimes }) => sharesBusyTimes || !isAdmin(ctx),
   );
@@ -40,8 +40,9 @@ export const calendarsOf = async (ctx, providers, period) => {
   // Most rows share a few times of day, and writing an instant is slow.
   const written = new Map();
   const write = (ms) => written.get(ms) ?? written.set(ms, toInstant(ms)).get(ms);
-  const shown = (ranges) => clipRanges(ranges, range).map(({ start, end }) => ({ start: write(start), end: write(end) }));
-  return withOtherWork.map(({ id, name, active, languages, bookings }) => {
+  const shown = (ranges) =>
+    clipRanges(ranges, range).map(({ start, end }) => ({ start: write(start), end: write(end) }));
+  return providers.map(({ id, name, active, languages }, index) => {
     const { available, unavailable } = expand(blocks.get(id) ?? []);
     return {
       id,
@@ -50,7 +51,7 @@ export const calendarsOf = async (ctx, providers, period) => {
       languages,
       available: shown(available),
       unavailable: shown(unavailable),
-      elsewhere: shown(bookings),
+      elsewhere: shown(withOtherWork[index].bookings),
       jobs: (jobs.get(id) ?? []).sort(byStart),
     };
   });

@@ -1,4 +1,4 @@
-// A job in an agenda.
+// A job in an agenda. `dated` adds the day, for a list of several.
 import { StyleSheet } from 'react-native';
 import { lastLocalDay, localDate } from '#domain/time/calendar.js';
 import { formatHours, formatSpan } from '#domain/time/format.js';
@@ -9,7 +9,7 @@ import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { lookOf, spokenJob, troubleWith } from './jobLook';
 
-const JobLine = ({ job, timeZone, onPress }) => {
+const JobLine = ({ job, timeZone, dated, onPress }) => {
   const isOneDay = localDate(job.start, timeZone) === lastLocalDay(job, timeZone);
   const trouble = job.status !== 'completed' && troubleWith(job);
   return (
@@ -19,7 +19,9 @@ const JobLine = ({ job, timeZone, onPress }) => {
       style={[styles.line, { borderLeftColor: lookOf(job).box.borderColor }]}
     >
       <Row spread wrap>
-        <Text variant="label">{(isOneDay ? formatHours : formatSpan)(job, timeZone)}</Text>
+        <Text variant="label">
+          {(isOneDay && !dated ? formatHours : formatSpan)(job, timeZone)}
+        </Text>
         <Pill status={job.status} />
       </Row>
       <Text>

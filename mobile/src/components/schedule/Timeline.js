@@ -64,10 +64,10 @@ const Timeline = ({
               keyExtractor={idOf}
               renderItem={({ item }) => renderRow(item, axis)}
               onEndReachedThreshold={2}
-              initialNumToRender={12}
-              maxToRenderPerBatch={4}
+              initialNumToRender={dayCount > 1 ? 6 : 10}
+              maxToRenderPerBatch={dayCount > 1 ? 2 : 4}
               updateCellsBatchingPeriod={10}
-              windowSize={5}
+              windowSize={4}
               {...listProps}
             />
           </View>

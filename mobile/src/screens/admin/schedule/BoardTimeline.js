@@ -35,7 +35,11 @@ const BoardTimeline = ({ board }) => {
   }, [takersFirst, selectedId]);
 
   return (
-    <View ref={stageRef} style={styles.stage}>
+    <View
+      ref={stageRef}
+      onKeyDown={({ key }) => key === 'Escape' && actions.deselect()}
+      style={styles.stage}
+    >
       <Stack grow gap="sm" style={styles.body}>
         <BoardControls board={board} wide />
         <Timeline

@@ -45,7 +45,7 @@ const SelectionBar = ({
       role="group"
       aria-label="Selected job"
       tabIndex={-1}
-      onKeyDown={({ key }) => key === 'Escape' && actions.deselect()}
+
       style={[styles.bar, styles.selected, style]}
     >
       <Stack gap="xs" style={styles.words}>
