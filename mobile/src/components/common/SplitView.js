@@ -3,9 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import theme from '../../utils/theme';
 import EmptyState from './EmptyState';
 
-const SplitView = ({ selection: { beside, selectedId }, detail, emoji, prompt, children }) => (
+const SplitView = ({
+  selection: { beside, selectedId },
+  detail,
+  emoji,
+  prompt,
+  listWidth = 560,
+  children,
+}) => (
   <View style={styles.frame}>
-    <View style={beside ? styles.list : styles.fill}>{children}</View>
+    <View style={beside ? [styles.list, { maxWidth: listWidth }] : styles.fill}>{children}</View>
     {beside && (
       <View key={selectedId} style={[styles.fill, !selectedId && styles.centred]}>
         {selectedId ? detail(selectedId) : <EmptyState emoji={emoji} title={prompt} />}
@@ -18,7 +25,6 @@ const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', minHeight: 0 },
   list: {
     width: '44%',
-    maxWidth: 560,
     borderRightWidth: 1,
     borderRightColor: theme.colors.divider,
   },
