@@ -18,14 +18,17 @@ const wordsFor = ({ reference, start, timeZone, otherAgency }) =>
  */
 export const remindersFor = (jobs, now) =>
   jobs
-    .flatMap((job) =>
-      [DAY_BEFORE_MINUTES, isOnSite(job) ? TRAVEL_MINUTES : REMOTE_MINUTES].map((minutes) => ({
+    .flatMap((job) => {
+      const message = wordsFor(job);
+      const record = job.otherAgency ? null : { kind: 'assignment', id: job.id };
+      const leads = [DAY_BEFORE_MINUTES, isOnSite(job) ? TRAVEL_MINUTES : REMOTE_MINUTES];
+      return leads.map((minutes) => ({
         id: `reminder:${job.id}:${minutes}`,
         at: addMinutes(job.start, -minutes),
-        message: wordsFor(job),
-        record: job.otherAgency ? null : { kind: 'assignment', id: job.id },
-      })),
-    )
+        message,
+        record,
+      }));
+    })
     .filter(({ at }) => at > now)
-    .sort((a, b) => a.at.localeCompare(b.at))
+    .sort((a, b) => (a.at < b.at ? -1 : Number(a.at > b.at)))
     .slice(0, MAX_REMINDERS);
