@@ -5,6 +5,7 @@ import { asStartupError } from '../config/settings.js';
 import { migrate, migrationState } from './migrations.js';
 import { postgresDialect, postgresPool } from './postgres.js';
 import { openSqlite, sqliteFile } from './sqlite.js';
+import { setStatistics } from './sqliteStatistics.js';
 
 /** Names the database for an operator, without its password. */
 export const describeDatabase = ({ databaseUrl, dataDir }) => {
@@ -31,6 +32,7 @@ export const openDatabase = async (settings, logger) => {
       if (done.length && !settings.databaseUrl) await backUpBeforeMigration(settings, pending[0]);
       await migrate(db);
     }
+    if (!settings.databaseUrl) await setStatistics(db);
     return db;
   } catch (error) {
     await db?.destroy();
