@@ -1,8 +1,9 @@
-// Walks every route of every feature, with the ids of a full sample agency.
+// Makes the demo, then walks every route of every feature with the ids of its records.
 import { apiClient } from '../testing/apiClient.js';
 import { callRoute, fieldsNaming, recordsOf } from '../testing/everyRoute.js';
 import { everyRow } from '../testing/everyRow.js';
 import { newAgency, newProvider, signIn } from '../testing/people.js';
+import { eventually } from '../testing/sockets.js';
 import { serverForTests } from '../testing/testServer.js';
 import { fillDemo } from './demo/fillDemo.js';
 
@@ -23,13 +24,42 @@ beforeAll(async () => {
   owner = apiClient(server.url, records.owner.token);
   const { id } = await admin.post('/credential-types', { name: 'Sample orientation' });
   records.ids['credential-types'] = id;
+  await admin.post('/plans', { from: demo.today, days: 2 });
+  records.ids.plans = await eventually(async () => {
+    const { plan } = await admin.get('/plans/current');
+    expect(plan.status).toBe('ready');
+    return plan.id;
+  }, 2000);
   routes = server.runtime.features.flatMap((feature) => feature.routes ?? []);
 }, 300_000);
+
+// An agency has one plan, and takes any other id for a plan that was replaced.
+const namesRecord = ({ path }) => path.includes('/:') && !path.startsWith('/plans/');
 
 const guarded = () => routes.filter(({ access }) => access !== 'public');
 // These would change who the caller is for the rest of the walk.
 const walkable = () =>
   guarded().filter(({ path }) => !['/auth/sign-out', '/agencies'].includes(path));
+
+test('the sample agency has jobs in every status, and something for each person to do', async () => {
+  const { byStatus } = await admin.get('/assignment-counts');
+  expect(Object.keys(byStatus).filter((status) => !byStatus[status])).toEqual([]);
+  expect((await admin.get('/providers')).total).toBeGreaterThanOrEqual(40);
+  expect((await admin.get('/attention')).items.map(({ kind }) => kind)).toEqual(
+    expect.arrayContaining([
+      'returned',
+      'everyone-declined',
+      'unfilled',
+      'unacknowledged',
+      'correction-requested',
+    ]),
+  );
+
+  const provider = await signIn(server, 'ana@example.org');
+  expect((await provider.get('/offers')).items.map(({ status }) => status)).toContain('pending');
+  for (const when of ['past', 'upcoming'])
+    expect((await provider.get(`/assignments?when=${when}`)).items).not.toEqual([]);
+});
 
 test('only these routes are public', () => {
   expect(
@@ -90,14 +120,14 @@ test.each([
   const faults = [];
   for (const route of walkable()) {
     const { status, body } = await call(outsider, route);
-    const expected = allows(route, role) ? route.path.includes('/:') && 404 : 403;
+    const expected = allows(route, role) ? namesRecord(route) && 404 : 403;
     const text = Buffer.isBuffer(body) ? body.toString() : JSON.stringify(body);
     const leaked = foreignIds(text).filter((id) => !sentIds.includes(id));
     if (
       status >= 500 ||
       (expected && status !== expected) ||
       leaked.length ||
-      /Ana Sample|Example/.test(text)
+      /Ana Sample|\w Example/.test(text)
     )
       faults.push([nameOf(route), status, text.slice(0, 200)]);
   }

@@ -59,7 +59,8 @@ export const fieldsNaming = ({ ids, job }, { agency, today }) => ({
 });
 
 // Where a name means something else than it does in the rest of the API.
-const ownFields = ({ job }) => ({
+const ownFields = ({ ids, job }) => ({
+  rescue: { moves: [{ assignmentId: job.id, providerId: ids.providers, version: job.version }] },
   'accept-series': { dates: [{ id: job.id, version: job.version }] },
   'copy-day': { from: 1 },
 });
