@@ -100,7 +100,10 @@ const PROVIDER_FIELDS = {
   active: field('Active', 'status'),
 };
 
-/** Each of `needs` is met by any one of its fields. `example` is the template's row. */
+/**
+ * Each of `needs` is met by any one of its fields. `fillable` are those for which the screen offers
+ * one value for every row. `example` is the template's row.
+ */
 export const SHEETS = {
   assignments: {
     fields: ASSIGNMENT_FIELDS,
@@ -113,6 +116,7 @@ export const SHEETS = {
       ['billRate'],
       ['payRate'],
     ],
+    fillable: ['title', 'clientName', 'serviceType', 'address', 'billRate', 'payRate'],
     example: {
       title: 'Example: replace this row',
       clientName: 'Sample Hospital',
@@ -133,6 +137,7 @@ export const SHEETS = {
   providers: {
     fields: PROVIDER_FIELDS,
     needs: [['name', 'firstName', 'lastName'], ['email']],
+    fillable: [],
     example: {
       name: 'Example: replace this row',
       email: 'provider@example.org',

@@ -4,6 +4,7 @@ import { SHEETS } from './columns.js';
 import { HEADER_REACH } from './limits.js';
 
 const LONGEST_HEADING = 100;
+const SAMPLE_LENGTH = 80;
 // A date or an e-mail address, which no row of headings has.
 const DATA = /^\d{1,4}[-/.]\w{1,3}[-/.]\d{2}|^\S+@\S+$/;
 const REMARK = /\(.*?\)|\[.*?\]|(\/|\bper\b)\s*(hour|hr|h)\b|\b(usd|eur|gbp|cad|aud)\b/gi;
@@ -94,12 +95,16 @@ export const layoutOf = (kind, rows, { headerLine, mapping }) => {
     index,
     letter: columnLetter(index),
     heading: headings[index] ?? '',
-    sample: body.find(({ cells }) => cells[index])?.cells[index].slice(0, 80) ?? '',
+    sample: body.find(({ cells }) => cells[index])?.cells[index].slice(0, SAMPLE_LENGTH) ?? '',
     field: fields[index] ?? null,
   })).filter(({ heading, sample }) => heading || sample);
 
   return {
     headerLine: line,
+    topRows: rows.slice(0, HEADER_REACH).map((row) => ({
+      line: row.line,
+      text: row.cells.filter(Boolean).join(', ').slice(0, SAMPLE_LENGTH),
+    })),
     headerWidth: headings.length || width,
     columns: withMapping(columns, mapping),
     body,

@@ -7,6 +7,7 @@ const JOB = {
   Title: 'Visit',
   Client: 'Sample Hospital',
   Service: 'interpreting',
+  Language: 'Spanish',
   Address: 'Baltimore, MD',
   Date: '2027-01-13',
   Start: '09:00',
@@ -186,9 +187,12 @@ describe('columns', () => {
   });
 
   test('of two with one heading, the unread one is pointed out', () =>
-    expect(readTable([['Title', 'Client', 'Client'], ['x']]).notices).toEqual([
+    expect(readTable([['Language', 'Client', 'Client'], ['x']]).notices).toEqual([
       'Columns B and C are headed "Client". Only B is read.',
     ]));
+
+  test('a missing language column is pointed out', () =>
+    expect(read([{ Language: undefined }]).notices).toEqual([expect.stringMatching('Language')]));
 
   test('a file with no headings loses no row', () => {
     const { headerLine, rows } = readTable([Object.values(JOB)], { mapping: { A: 'title' } });

@@ -55,6 +55,12 @@ const currencyNotices = (amounts, { currency }) => {
     : [];
 };
 
+// A job needs no language, so a heading that was not recognised would otherwise go unnoticed.
+const languageNotices = (kind, given) =>
+  kind === 'assignments' && !given.some((field) => /language/i.test(field))
+    ? ['No column is read as Language, so Match will not check languages for these jobs.']
+    : [];
+
 const twinNotices = (columns) =>
   [...groupBy(columns, 'heading').values()]
     .filter((twins) => twins[0].heading && twins.some(({ field }) => field))
@@ -94,7 +100,11 @@ export const openSheet = (kind, table, options, agency) => {
     dateQuestion: question,
     decimals: decimalMarkOf(amounts, table.usualDecimalMark),
     missing: unmetNeeds(kind, given).map(([field]) => field),
-    notices: [...twinNotices(columns), ...currencyNotices(amounts, agency)],
+    notices: [
+      ...languageNotices(kind, given),
+      ...twinNotices(columns),
+      ...currencyNotices(amounts, agency),
+    ],
   };
 };
 

@@ -6,6 +6,15 @@ import { indexBy, pick } from '#domain/records.js';
 import { sheetProblem } from '#domain/spreadsheets/problems.js';
 
 const ROWS_PER_PIECE = 500;
+const SHOWN = [
+  'headerLine',
+  'topRows',
+  'columns',
+  'missing',
+  'dateOrder',
+  'dateQuestion',
+  'notices',
+];
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
 // Each reader loads when first needed, so that a file past a limit is refused without delay.
@@ -35,7 +44,7 @@ const understand = async ({ kind, bytes, options, agency, clients }) => {
   return {
     sheet: table.sheet ?? null,
     sheets: table.sheets ?? [],
-    ...pick(sheet, ['headerLine', 'columns', 'missing', 'dateOrder', 'dateQuestion', 'notices']),
+    ...pick(sheet, SHOWN),
     pieces,
   };
 };
