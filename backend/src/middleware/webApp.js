@@ -1,4 +1,5 @@
 // Serves the app's web build.
+import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import compression from 'compression';
 import express from 'express';
@@ -16,5 +17,7 @@ export const webApp = () =>
     )
     .use(express.static(WEB_BUILD))
     .get('/{*screen}', (_request, response) =>
-      response.sendFile('index.html', { root: WEB_BUILD }),
+      existsSync(`${WEB_BUILD}index.html`)
+        ? response.sendFile('index.html', { root: WEB_BUILD })
+        : response.status(404).type('text').send('The web app is not built. Run: npm run build'),
     );
