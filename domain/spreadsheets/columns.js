@@ -12,7 +12,7 @@ const ADDRESS_PARTS = {
 const ASSIGNMENT_FIELDS = {
   title: field(
     'Title',
-    'job title, assignment title, assignment name, job name, subject, assignment, job, event, appointment, description, appointment type, purpose, name',
+    'job title, assignment title, assignment name, job name, subject, assignment, job, event, appointment, description, appointment type, purpose',
   ),
   clientName: field(
     'Client',

@@ -88,6 +88,21 @@ export const dateOrderOf = (dated) => {
   };
 };
 
+/**
+ * Whether a spreadsheet set to the other order may have been at work: it turns 03/02/2027 into a
+ * date cell with the two swapped, and leaves 25/02/2027 as text.
+ */
+export const looksHalfConverted = (dated) => {
+  const converted = dated.filter(({ date }) => /^\d{4}-/.test(date.cell));
+  const typed = dated.filter(({ date }) => provenOrder(date) || isAmbiguous(date));
+  return (
+    converted.length > 0 &&
+    converted.every(({ date }) => Number(date.cell.slice(8, 10)) <= 12) &&
+    typed.length > 0 &&
+    typed.every(({ date }) => provenOrder(date))
+  );
+};
+
 export const inWords = (date) => {
   const month = MONTHS[Number(date.slice(5, 7)) - 1];
   return `${Number(date.slice(8))} ${month[0].toUpperCase()}${month.slice(1)} ${date.slice(0, 4)}`;

@@ -1,7 +1,8 @@
 // A row's start and end, from whichever of its date, time and length columns it has.
 import moment from 'moment-timezone';
 import { addDays, localInstant, localTime, SKIPPED_TIME_MESSAGE } from '../time/calendar.js';
-import { addHours, addMinutes, toMs } from '../time/instants.js';
+import { formatDuration } from '../time/format.js';
+import { addHours, addMinutes, minutesBetween, toMs } from '../time/instants.js';
 import {
   asClockText,
   DAY_MINUTES,
@@ -15,7 +16,8 @@ import { notADate, settleDate } from './dates.js';
 import { Unreadable } from './problems.js';
 
 // An end further behind its start than this is more likely a slip than a night shift.
-const LONGEST_NIGHT_MINUTES = 13 * 60;
+const LONGEST_NIGHT_MINUTES = 12 * 60;
+const LONGEST_USUAL_MINUTES = 12 * 60;
 const EARLIEST_USUAL_MINUTES = 6 * 60;
 
 const dateIn = (cell, sheet) => {
@@ -30,7 +32,10 @@ const sideOf = (cell, dateCell, sheet) => {
   // A column that is there but empty means a missing time, not the date's midnight.
   if (!cell) return { cell: dateCell, ...beside, ...(cell === '' && { time: undefined }) };
   if (!sheet.splitDate(cell)) return { cell, date: beside.date, time: cell };
-  return { cell, ...dateIn(cell, sheet) };
+  const own = dateIn(cell, sheet);
+  if (beside.date && beside.date !== own.date)
+    throw new Unreadable(cell, `has another date than the ${dateCell} beside it`);
+  return { cell, ...own };
 };
 
 const withClock = (side) => {
@@ -66,9 +71,10 @@ const shareHalfOfDay = (start, end) => {
 
 const endDateFor = (start, end, row) => {
   if (end.minutes > start.minutes) return start.date;
-  const overnight = end.minutes + DAY_MINUTES - start.minutes;
-  if (end.minutes > 0 && overnight > LONGEST_NIGHT_MINUTES) return start.date;
-  if (end.minutes > 0) row.notes.push('Ends on the next day');
+  // "12 AM" is left to the rule below, being a common slip for noon.
+  if (end.minutes === 0 && !end.twelveHour) return addDays(start.date, 1);
+  if (end.minutes + DAY_MINUTES - start.minutes > LONGEST_NIGHT_MINUTES) return start.date;
+  row.notes.push('Ends on the next day');
   return addDays(start.date, 1);
 };
 
@@ -94,8 +100,14 @@ const instantOf = (side, timeZone) => {
   return side.zone ? inNamedZone(instant, side, timeZone) : instant;
 };
 
-const lengthOf = ({ duration, minutes }) =>
-  (duration ? readLength(duration, 'hours') : 0) + (minutes ? readLength(minutes, 'minutes') : 0);
+/** Two columns either say the same in two units, or hold the whole hours and the minutes over. */
+const lengthOf = (cells) => {
+  const hours = cells.duration ? readLength(cells.duration, 'hours') : 0;
+  const minutes = cells.minutes ? readLength(cells.minutes, 'minutes') : 0;
+  if (!hours || !minutes || hours === minutes) return hours || minutes;
+  if (hours % 60 === 0 && minutes < 60) return hours + minutes;
+  throw new Unreadable(cells.duration, `does not agree with the ${minutes} minutes beside it`);
+};
 
 /** Gives `{start, end}` as instants. What cannot be read is left out, and recorded on `row`. */
 export const readJobTimes = (cells, sheet, row) => {
@@ -113,6 +125,8 @@ export const readJobTimes = (cells, sheet, row) => {
     if (to) return instantOf({ ...to, date: to.date ?? endDateFor(from, to, row) }, timeZone);
     return start && (cells.duration || cells.minutes) ? addMinutes(start, lengthOf(cells)) : null;
   });
+  const length = start && end && minutesBetween(start, end);
+  if (length > LONGEST_USUAL_MINUTES) row.notes.push(`Lasts ${formatDuration(length)}`);
   return { start, end };
 };
 

@@ -5,6 +5,7 @@ const grouped = (count) => count.toLocaleString('en-US');
 
 export const sheetProblem = defineProblems({
   not_a_spreadsheet: [400, 'That file could not be read. Save it as XLSX or CSV, and try again.'],
+  not_text: [400, 'That file holds bytes that are not text. Save it again as XLSX or CSV.'],
   old_or_locked_workbook: [
     400,
     'That is an older .xls workbook, or one with a password. Save it as XLSX with no password, or as CSV.',

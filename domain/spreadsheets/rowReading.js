@@ -6,6 +6,10 @@ import { withoutGuard } from './textGuard.js';
 import { isFormulaError, isPlaceholder } from './wordings.js';
 
 const FREE_TEXT = new Set(['notes', 'privateNotes', 'arrivalNotes']);
+// In these, full-width letters and digits become plain ones. Names stay as they were typed.
+const PARSED = /^(date|start|end|due|duration|minutes|service|mode|email|phone|postcode)|Rate$/;
+// A rule drawn with dashes, or a unit under a heading, as "(USD)".
+const DECORATION = /^([^\p{L}\p{N}]+|\(\D*\)|\[\D*\])$/u;
 const TOTAL = /^(sub-? ?|grand )?totals?\b/i;
 const MOST_CELLS_IN_TOTAL = 4;
 
@@ -65,7 +69,8 @@ class RowReading {
 const tidy = (field, cell) => {
   const text = withoutGuard(cell);
   if (FREE_TEXT.has(field)) return text;
-  return isPlaceholder(text) ? '' : text.replace(/\s+/g, ' ');
+  const plain = PARSED.test(field) ? text.normalize('NFKC') : text;
+  return isPlaceholder(plain) ? '' : plain.replace(/\s+/g, ' ');
 };
 
 /** A row's text by field. A field with no column is undefined, and an empty cell is ''. */
@@ -93,6 +98,7 @@ export const readRow = ({ line, cells }, sheet, read) => {
     row.leaveOut("The template's example");
   if (row.problems.length && TOTAL.test(filled[0]) && filled.length <= MOST_CELLS_IN_TOTAL)
     row.leaveOut('A row of totals');
+  if (filled.every((cell) => DECORATION.test(cell))) row.leaveOut('Holds no data');
   return row;
 };
 

@@ -5,7 +5,7 @@ import { joinWords } from '../words.js';
 import { currencySignOf, decimalMarkOf } from './amounts.js';
 import { readAssignment } from './assignmentRow.js';
 import { labelOf } from './columns.js';
-import { dateOrderOf, splitDate } from './dates.js';
+import { dateOrderOf, looksHalfConverted, splitDate } from './dates.js';
 import { layoutOf, unmetNeeds } from './layout.js';
 import { MAX_ROWS } from './limits.js';
 import { sheetProblem } from './problems.js';
@@ -17,6 +17,9 @@ const DATE_FIELDS = ['date', 'start', 'end', 'endDate', 'dueOn'];
 const AMOUNT_FIELDS = ['billRate', 'payRate'];
 // No date, time or amount is longer.
 const LONGEST_VALUE = 80;
+
+const HALF_CONVERTED =
+  'Dates up to the 12th are date cells, and later ones are text. The spreadsheet may have swapped day and month in the first kind, so check them.';
 
 const remembering = (compute) => {
   const known = new Map();
@@ -102,6 +105,7 @@ export const openSheet = (kind, table, options, agency) => {
     missing: unmetNeeds(kind, given).map(([field]) => field),
     notices: [
       ...languageNotices(kind, given),
+      ...(looksHalfConverted(dated) ? [HALF_CONVERTED] : []),
       ...twinNotices(columns),
       ...currencyNotices(amounts, agency),
     ],

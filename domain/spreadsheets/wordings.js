@@ -55,6 +55,13 @@ export const readStaff = flagOf(
   '(independent )?contract\\w*|freelancer?|1099',
 );
 
+/** A column of ticks says that some credential is needed, but not which. */
+export const readCredentialType = (cell) => {
+  if (/^(yes|y|true|x|required)$/i.test(cell))
+    throw new Unreadable(cell, 'does not say which credential. Write its name');
+  return /^(no|n|false|not required)$/i.test(cell) ? null : cell;
+};
+
 export const isCancelled = (cell) => /cancel|^(cxl|void)/i.test(cell);
 export const isCompleted = (cell) => /^(complete|done|finished|invoiced|billed|paid)/i.test(cell);
 export const isInactive = (cell) =>

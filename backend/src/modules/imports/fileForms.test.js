@@ -220,6 +220,7 @@ describe('files that are refused', () => {
     ['headings alone', () => csv([headings]), 400, 'no rows'],
     ['a cut-off workbook', () => xlsx(table).subarray(0, 600), 400, 'could not be read'],
     ['a PDF', () => '%PDF-1.4\nTitle,Client\na,b', 400, 'could not be read'],
+    ['a NUL', () => `${csv(table)}\0`, 400, 'not text'],
     ['an .xls', () => oldWorkbook, 400, 'older .xls'],
   ])('%s', async (_name, make, status, words) => {
     const reply = await sendSheet(admin, make());

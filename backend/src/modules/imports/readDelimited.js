@@ -16,7 +16,7 @@ const DELIMITER_HINT = /^"?sep=(.)"?\n/i;
 const textOf = (bytes) => {
   const { encoding } = chardet.detect(bytes, { includeEncodings, maxBytes: bytes.length });
   const text = encoding && iconv.decode(bytes, encoding.replace(/-sig$/i, ''));
-  if (text === null || text.includes('\0')) throw sheetProblem('not_a_spreadsheet');
+  if (text === null || text.includes('\0')) throw sheetProblem('not_text');
   return text.replace(/\r\r\n|\r\n?/g, '\n');
 };
 
