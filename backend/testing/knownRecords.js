@@ -1,5 +1,6 @@
 // The sample agency's records, for generated requests to name.
-import { FIXED_CODE } from './apiClient.js';
+import { indexBy, pick } from '#domain/records.js';
+import { apiClient, FIXED_CODE } from './apiClient.js';
 import { HOSPITAL, ZONE } from './people.js';
 
 // The part of a path that comes before a parameter is its table's name, but for these.
@@ -12,6 +13,21 @@ const TABLES = {
 };
 
 const camelCase = (words) => words.replace(/-(\w)/g, (_, letter) => letter.toUpperCase());
+
+/** The sample agency has no draft invoice, and no credential type of its own. */
+export const addMissingRecords = async ({ url }, demo) => {
+  const lines = [{ kind: 'expense', description: 'Parking', quantity: 1, unitPrice: 12 }];
+  for (const { token } of demo.providers.slice(0, 8))
+    await apiClient(url, token).post('/invoices', { lines });
+  await apiClient(url, demo.admin.token).post('/credential-types', { name: 'Sample course' });
+};
+
+/** Makes an allowed body agree with the record that it is sent about, so that it reaches the rules. */
+export const aboutRow = (body, row) => {
+  if (!body || body instanceof FormData) return body;
+  const own = { version: row.version, providerId: row.providerId ?? undefined };
+  return { ...body, ...pick(own, Object.keys(body)) };
+};
 
 export const knownRecords = async (db, demo) => {
   const tables = (await db.introspection.getTables()).map(({ name }) => name);
@@ -50,6 +66,11 @@ export const knownRecords = async (db, demo) => {
     if (!tables.includes(table)) return [{}];
     const rows = await rowsOf(table);
     if (table === 'users') return rows.filter(({ role }) => `${role}s` === parent);
+    if (table === 'invoiceLines') {
+      const invoices = indexBy(await rowsOf('invoices'), 'id');
+      const extras = rows.filter(({ kind }) => kind === 'expense');
+      return extras.map((line) => ({ ...invoices.get(line.invoiceId), ...line }));
+    }
     if (table !== 'assignments') return rows.length ? rows : [{}];
     const asked = new Map(
       (await rowsOf('offers')).map((offer) => [offer.assignmentId, offer.providerId]),

@@ -4,7 +4,7 @@ import { groupBy } from '#domain/records.js';
 import { apiClient } from '../../testing/apiClient.js';
 import { samplePdf } from '../../testing/documents.js';
 import { generatedInputs } from '../../testing/generatedInput.js';
-import { knownRecords, pathFor } from '../../testing/knownRecords.js';
+import { aboutRow, addMissingRecords, knownRecords, pathFor } from '../../testing/knownRecords.js';
 import { signIn } from '../../testing/people.js';
 import { connectAs } from '../../testing/sockets.js';
 import { serverForTests } from '../../testing/testServer.js';
@@ -34,6 +34,7 @@ const server = serverForTests({
 let demo, records;
 beforeAll(async () => {
   demo = await fillDemo(server.runtime);
+  await addMissingRecords(server, demo);
   records = await knownRecords(server.runtime.db, demo);
 });
 
@@ -63,6 +64,7 @@ const uploads = async () => {
     '\x89PNG\r\n\x1a\n',
     '\xff\xfe"',
     'a,b\n"\0',
+    'Title,Name,Email,Date,Start,Pay rate\n=1+1,\0,a@b,31/31/99999,25:61,1e999',
     '',
   ];
   return [...cutOff.map((start) => Buffer.from(start, 'latin1')), pdf.subarray(0, 300), pdf].map(
@@ -78,7 +80,7 @@ const callerFor = async ({ access }, row, turn) => {
   if (access === PUBLIC) return apiClient(server.url);
   // These calls end a sign-in or move it to another agency.
   if (access === SIGNED_IN) return signIn(server);
-  const asProvider = access.includes('provider') && (!access.includes('admin') || turn % 4 > 1);
+  const asProvider = access.includes('provider') && (!access.includes('admin') || turn % 8 < 6);
   const owner = demo.providers.find(({ id }) => id === (row.providerId ?? row.ownerId));
   return apiClient(server.url, (asProvider ? (owner ?? demo.provider('Ana')) : demo.admin).token);
 };
@@ -100,9 +102,9 @@ const tryRoute = async (route, offset) => {
   const groups = [...groupBy(await records.rowsFor(route.path), 'status').values()];
   const replies = [];
   const send = async (turn, call) => {
-    const group = groups[(turn >> 1) % groups.length];
+    const group = groups[(offset + (turn >> 1)) % groups.length];
     const row = group[(seed + offset + turn * 7) % group.length];
-    const reply = await call(await callerFor(route, row, turn), pathFor(route.path, row));
+    const reply = await call(await callerFor(route, row, turn), pathFor(route.path, row), row);
     replies.push({ ...reply, logged: logged.splice(0) });
     if (route.path.endsWith('/deactivate'))
       await server.runtime.db.updateTable('users').set({ active: true }).execute();
@@ -114,8 +116,12 @@ const tryRoute = async (route, offset) => {
   });
 
   for (let turn = 0; turn < Math.max(queries.length, bodies.length, 2); turn += 1)
-    await send(turn, (caller, path) =>
-      attempt(caller, path + queryOf(queries[turn]), bodies[turn]),
+    await send(turn, (caller, path, row) =>
+      attempt(
+        caller,
+        path + queryOf(queries[turn]),
+        turn % 2 ? aboutRow(bodies[turn], row) : bodies[turn],
+      ),
     );
   for (let turn = offset; turn < offset + count / 8; turn += 1) {
     const part = BAD_PATH_PARTS[turn % BAD_PATH_PARTS.length];
@@ -141,7 +147,8 @@ const turnOf = ({ method, path }) =>
   method === 'get'
     ? 2
     : Number(
-        method === 'delete' || /^\/(agency|credential-req|me\/profile)|\/deactivate$/.test(path),
+        method === 'delete' ||
+          /^\/(agency|me\/profile)|\/(deactivate|cancel|review|submit)$/.test(path),
       );
 
 test(
@@ -154,7 +161,8 @@ test(
     for (const [offset, route] of routes.entries()) {
       const name = `${route.method} ${route.path}`;
       const replies = await tryRoute(route, offset);
-      if (!replies.some(({ status }) => status < 300)) neverSucceeded.push(name);
+      if (!replies.some(({ status }) => status < 300))
+        neverSucceeded.push(`${name} ${[...new Set(replies.map(({ body }) => body.code))]}`);
       for (const { status, path, sent, logged: errors } of replies.filter(isFault).slice(0, 2))
         faults.push({
           name,
