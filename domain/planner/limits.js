@@ -6,7 +6,7 @@ export const MAX_PAIRINGS = 8_000_000;
 /** Accepted jobs that one rescue may move. */
 export const MAX_RESCUE_MOVES = 4;
 
-const STEPS_PER_SEAT = 800_000;
+const STEPS_PER_SEAT = 600_000;
 const MOST_STEPS = 2.5e9;
 
 /** Effort follows from size and never from the clock, so the same jobs give the same plan. */

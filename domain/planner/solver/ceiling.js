@@ -124,7 +124,8 @@ export const findCeiling = (model, { weight, reached, seed = 1, work, report }) 
     const prices = market.demand.map((bids) =>
       Math.max(0, (typical * -Math.log(Math.max(bids, Number.MIN_VALUE))) / stakes),
     );
-    lowest = Math.min(lowest, ceiling.at(ceiling.keepInRange(prices)));
+    const proven = ceiling.at(ceiling.keepInRange(prices));
+    if (proven < lowest) lowest = proven;
     // The dearest routes show which options the market was missing.
     const promise = estimatePromise(market);
     for (const option of ceiling.dearestOptions) promise[option] = 1;

@@ -5,6 +5,7 @@ import { countEndedBy, offsetsOf } from './model.js';
 
 // Far enough below a double's limit that products of the sums stay finite too.
 const MAX_ODDS = 1e290;
+const MOST_TRIES = 40;
 
 export class RouteGraph {
   /** `options` are in order of their end. `tripOdds` is indexed by minutes. */
@@ -46,8 +47,8 @@ export class RouteGraph {
   /** Fills `reaching`, `leaving` and `total` from `appeal`. `through` is room to work in. */
   sumRoutes(through) {
     // A very long route of sought-after seats would overflow, so that shift judges more coarsely.
-    while (!(this.sumForward(through) < MAX_ODDS))
-      this.appeal.forEach((odds, index) => (this.appeal[index] = Math.min(odds, odds ** 0.8)));
+    for (let tries = 0; !(this.sumForward(through) < MAX_ODDS) && tries < MOST_TRIES; tries += 1)
+      this.appeal.forEach((odds, index) => (this.appeal[index] = Math.min(odds, odds ** 0.9)));
     this.sumBackward();
   }
 

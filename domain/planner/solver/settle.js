@@ -9,12 +9,13 @@ import {
   openOnShortlist,
 } from './shortlist.js';
 
-const TEMPERATURE = 18;
 // At 1 this is exact belief propagation, which commits too early on crowded days.
-const SELF_AWARENESS = 0.7;
-const [FIRST_STAKES, LAST_STAKES] = [10, 55];
-const FULL_COMMITMENT = 40;
-const MOST_ROUNDS = 400;
+const SELF_AWARENESS = 0.8;
+// In the end a typical job is worth this much travel, in minutes.
+const JOB_MINUTES = 1000;
+const FIRST_STAKES = 12;
+const FULL_COMMITMENT = 25;
+const MOST_ROUNDS = 200;
 // These are shares of the way through.
 const HIGHEST_STAKES_AT = 0.5;
 const COMMIT_FROM = 0.3;
@@ -23,8 +24,8 @@ const PRUNE_AT = [0.65, 0.75, 0.85];
 const UNLIKELY = 1e-4;
 const CHOICES = { perSeat: 16, perShift: 30 };
 
-const stakesAt = (progress) =>
-  FIRST_STAKES * (LAST_STAKES / FIRST_STAKES) ** Math.min(1, progress / HIGHEST_STAKES_AT);
+const stakesAt = (progress, highest) =>
+  FIRST_STAKES * (highest / FIRST_STAKES) ** Math.min(1, progress / HIGHEST_STAKES_AT);
 
 const commitmentBy = (progress) =>
   FULL_COMMITMENT * (Math.max(0, progress - COMMIT_FROM) / (1 - COMMIT_FROM)) ** 3;
@@ -49,10 +50,10 @@ const draftFrom = ({ model, graphs }) => {
 };
 
 /** Returns a plan, and for each seat the options that are worth trying when improving it. */
-export const settle = (model, { budget, random, until }) => {
+export const settle = (model, { temperature, budget, random, until }) => {
   const market = new Market(model, {
     worth: worthOf(model.weight),
-    temperature: TEMPERATURE,
+    temperature,
     selfAwareness: SELF_AWARENESS,
     budget,
     random,
@@ -65,7 +66,10 @@ export const settle = (model, { budget, random, until }) => {
     const progress = Math.max(spent(), round / MOST_ROUNDS);
     const passes = (marks) =>
       progress < 1 && marks.some((mark) => before < mark && mark <= progress);
-    market.trade(stakesAt(progress), Math.min(1, commitmentBy(progress) - commitmentBy(before)));
+    market.trade(
+      stakesAt(progress, JOB_MINUTES / temperature),
+      Math.min(1, commitmentBy(progress) - commitmentBy(before)),
+    );
     if (passes(RESHORTLIST_AT)) openOnShortlist(market, (promise = estimatePromise(market)));
     else if (passes(PRUNE_AT)) market.open(market.graphs.map(likelyOptions));
     before = progress;
