@@ -27,6 +27,12 @@ const createClientTables = async (db) => {
   });
   await createIndex(db, 'clientSites', 'client', ['clientId']);
 
+  // Names to pick from. Jobs and lists carry the key themselves.
+  await createTable(db, 'consumers', { agencyId: '>agencies', key: 'text', name: 'text' }, [
+    'agencyId',
+    'key',
+  ]);
+
   // The preferred and do-not-send lists. An entry belongs to a client or to a consumer.
   await createTable(db, 'listEntries', {
     id: 'text',
@@ -105,9 +111,10 @@ const createAssignments = async (db) => {
     createdAt: 'text',
   });
   const index = (name, columns, where) => createIndex(db, 'assignments', name, columns, { where });
-  await index('day', ['agencyId', 'start', 'id']);
-  await index('status', ['agencyId', 'status', 'start', 'id']);
+  await index('day', ['agencyId', 'start', 'id', 'end']);
+  await index('status', ['agencyId', 'status', 'start', 'id', 'end']);
   await index('provider', ['providerId', 'start', 'id'], '"providerId" is not null');
+  await index('provider_status', ['providerId', 'status', 'start'], '"providerId" is not null');
   await index('client', ['clientId', 'start', 'id']);
   await index('consumer', ['agencyId', 'consumerKey', 'start'], '"consumerKey" is not null');
   await index('team', ['teamId'], '"teamId" is not null');
@@ -136,6 +143,7 @@ export const up = async (db) => {
   });
   await createIndex(db, 'offers', 'assignment', ['assignmentId']);
   await createIndex(db, 'offers', 'provider', ['providerId', 'id']);
+  await createIndex(db, 'offers', 'provider_status', ['providerId', 'status', 'closedAt']);
   await createIndex(db, 'offers', 'status', ['status', 'expiresAt']);
   await createIndex(db, 'offers', 'one_pending', ['providerId', 'assignmentId'], {
     unique: true,

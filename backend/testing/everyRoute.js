@@ -71,8 +71,8 @@ export const pathOf = (route, { ids }) =>
     return `${kind}/${ids[kind]}`;
   });
 
-export const callRoute = (person, route, records, fields, changes) => {
-  const given = { ...fields, ...ownFields(records)[route.path.split('/').at(-1)], ...changes };
+export const callRoute = (person, route, records, fields) => {
+  const given = { ...fields, ...ownFields(records)[route.path.split('/').at(-1)] };
   const asked = Object.keys(route.query?.shape ?? {}).filter((name) => given[name] !== undefined);
   const query = new URLSearchParams(asked.map((name) => [name, given[name]]));
   const body = route.upload ? asUpload(samplePdf()) : route.body && given;

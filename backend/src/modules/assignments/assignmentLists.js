@@ -24,7 +24,9 @@ const ownSchedule = (ctx, query, when) => {
       where('status', '=', 'in_progress'),
       where.and([where('status', '=', 'accepted'), where('end', '>', ctx.now)]),
     ]);
-  const own = query.where('providerId', '=', ctx.user.id);
+  const own = query
+    .where('providerId', '=', ctx.user.id)
+    .$if(when === 'upcoming', (rows) => rows.where('status', 'in', BOOKED_STATUSES));
   return own.where((where) =>
     when === 'upcoming' ? isUpcoming(where) : where.not(isUpcoming(where)),
   );
@@ -64,7 +66,9 @@ export const listAssignments = async (ctx, query) => {
 };
 
 export const countAssignments = async (ctx, filters) => {
-  const rows = await filteredAssignments(ctx, filters)
+  // Naming the statuses gives each its own range of an index.
+  const status = filters.status?.length ? filters.status : STATUSES;
+  const rows = await filteredAssignments(ctx, { ...filters, status })
     .clearSelect()
     .select(({ fn }) => ['status', fn.countAll().as('count')])
     .groupBy('status')

@@ -9,7 +9,7 @@ import { distanceKm } from '#domain/geo/distance.js';
 import { resolveLanguagePair } from '#domain/languages/languages.js';
 import { pick } from '#domain/records.js';
 import { insertAll, newId } from '../../db/rows.js';
-import { clientsNamed } from './clientQueries.js';
+import { clientsNamed, rememberConsumers } from './clientQueries.js';
 import { geocode } from '../providers/providerService.js';
 import { assignmentRows, changeAssignment, findAssignment, historyRow } from './assignmentStore.js';
 
@@ -85,6 +85,7 @@ export const createAssignments = async (ctx, inputs) => {
     'assignmentHistory',
     jobs.map((job) => historyRow(ctx, job, 'created')),
   );
+  await rememberConsumers(ctx, jobs);
   for (const { id } of jobs) ctx.announce('assignment', id);
   return jobs.map(({ id }) => id);
 };

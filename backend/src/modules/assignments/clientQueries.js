@@ -1,6 +1,6 @@
 import { nameKey, searchKey } from '#domain/fields.js';
 import { indexBy, unique } from '#domain/records.js';
-import { insertAll, newId, whereIn } from '../../db/rows.js';
+import { inChunks, insertAll, newId, whereIn } from '../../db/rows.js';
 
 export const clientRows = ({ db, agency }) =>
   db.selectFrom('clients').selectAll().where('agencyId', '=', agency.id);
@@ -28,4 +28,36 @@ export const clientsNamed = async (ctx, names) => {
   }
   await insertAll(db, 'clients', created);
   return (name) => clients.get(nameKey(name));
+};
+
+/** Keeps the consumers that `records` name, so that they can be picked next time. */
+export const rememberConsumers = ({ db, agency }, records) =>
+  inChunks(unique(records.map(({ consumerName }) => consumerName).filter(Boolean)), (names) =>
+    db
+      .insertInto('consumers')
+      .values(names.map((name) => ({ agencyId: agency.id, key: searchKey(name), name })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute(),
+  );
+
+/** Drops a name that no job or list has any more, such as a misspelling that was corrected. */
+export const forgetUnusedConsumer = ({ db, agency }, key) => {
+  const isUnusedIn =
+    (table) =>
+    ({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom(table)
+            .select('id')
+            .where('agencyId', '=', agency.id)
+            .where('consumerKey', '=', key),
+        ),
+      );
+  return db
+    .deleteFrom('consumers')
+    .where('agencyId', '=', agency.id)
+    .where('key', '=', key)
+    .where(isUnusedIn('assignments'))
+    .where(isUnusedIn('listEntries'))
+    .execute();
 };

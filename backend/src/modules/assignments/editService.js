@@ -20,7 +20,7 @@ import { parseFields } from '#domain/fields.js';
 import { describeClash, findClash } from '#domain/matching/eligibility.js';
 import { differences, groupBy, pick } from '#domain/records.js';
 import { rangeOf } from '#domain/time/instants.js';
-import { clientsNamed } from './clientQueries.js';
+import { clientsNamed, forgetUnusedConsumer, rememberConsumers } from './clientQueries.js';
 import { recheckJobs } from '../matching/recheckService.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { reissueOffers, tellProviders } from '../offers/offerService.js';
@@ -128,6 +128,10 @@ export const editAssignment = async (
   const edits = [await applyEdit(ctx, job, changes)];
   for (const other of (await othersInScope(ctx, job, { dates, wholeTeam })).filter(isEditable)) {
     edits.push(await applyEdit(ctx, other, carriedOver(other, job, changes, ctx.agency.timeZone)));
+  }
+  if ('consumerName' in changes) {
+    await forgetUnusedConsumer(ctx, job.consumerKey);
+    await rememberConsumers(ctx, [changes]);
   }
   await followUp(ctx, edits.filter(Boolean));
 };

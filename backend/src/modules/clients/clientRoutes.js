@@ -67,7 +67,7 @@ export const routes = [
     path: '/consumers',
     summary: 'The consumers named on jobs or lists, by name',
     access: ADMINS,
-    query: nameSearchSchema.omit({ cursor: true }),
+    query: nameSearchSchema,
     handle: (ctx, { query }) => listConsumers(ctx, query),
   },
   {

@@ -114,6 +114,12 @@ describe('preferred and do-not-send lists', () => {
     expect((await reload(job)).atRiskReason).toBeNull();
   });
 
+  test("a consumer's misspelt name is no longer suggested once it is corrected", async () => {
+    const { id, version } = await newJob(admin, { consumerName: 'Pta Sample' });
+    await admin.patch(`/assignments/${id}`, { version, consumerName: 'Pat Sample' });
+    expect(await names('/consumers')).toEqual(['Pat Sample']);
+  });
+
   test('listing someone withdraws their pending offer', async () => {
     const job = await offer(admin, await newJob(admin, { consumerName: 'Pat Sample' }), first);
     await list('do-not-send', first, { consumerName: 'Pat Sample' });

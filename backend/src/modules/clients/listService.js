@@ -2,6 +2,7 @@
 import { searchKey } from '#domain/fields.js';
 import { found } from '#domain/problems.js';
 import { contains, newId, pageOf } from '../../db/rows.js';
+import { forgetUnusedConsumer, rememberConsumers } from '../assignments/clientQueries.js';
 import { recheckJobs } from '../matching/recheckService.js';
 import { findProvider } from '../providers/providerService.js';
 import { findClient } from './clientService.js';
@@ -58,30 +59,27 @@ export const putOnList = async (ctx, entry) => {
     .insertInto('listEntries')
     .values({ ...entry, ...key, id })
     .execute();
+  await rememberConsumers(ctx, [entry]);
   return listChanged(ctx, await findEntry(ctx, id));
 };
 
 export const takeOffList = async (ctx, id) => {
   const entry = await findEntry(ctx, id);
   await ctx.db.deleteFrom('listEntries').where('id', '=', id).execute();
+  if (entry.consumerName) await forgetUnusedConsumer(ctx, searchKey(entry.consumerName));
   return listChanged(ctx, entry);
 };
 
 /** Names to pick from, so that a consumer's lists follow them from job to job. */
-export const listConsumers = async ({ db, agency }, { search, limit }) => {
-  const namedIn = (table) =>
+export const listConsumers = async ({ db, agency }, { search, ...page }) => {
+  const { items, nextCursor } = await pageOf(
     db
-      .selectFrom(table)
-      .select(({ fn }) => ['consumerKey', fn.min('consumerName').as('name')])
+      .selectFrom('consumers')
+      .selectAll()
       .where('agencyId', '=', agency.id)
-      .where('consumerKey', 'is not', null)
-      .where(contains('consumerKey', searchKey(search ?? '')))
-      .groupBy('consumerKey')
-      .orderBy('consumerKey')
-      .limit(limit)
-      .execute();
-  const rows = [...(await namedIn('assignments')), ...(await namedIn('listEntries'))];
-  const names = new Map(rows.map(({ consumerKey, name }) => [consumerKey, name]));
-  const keys = [...names.keys()].sort().slice(0, limit);
-  return { items: keys.map((key) => ({ name: names.get(key) })), nextCursor: null };
+      .where(contains('key', searchKey(search ?? ''))),
+    page,
+    ['key'],
+  );
+  return { items: items.map(({ name }) => ({ name })), nextCursor };
 };

@@ -29,31 +29,29 @@ const conflictsOf = async (ctx, jobs) => {
   );
 };
 
-/** With `current`: those pending, and those lately lost and not replaced, which stay on screen to say why. */
+const laterOffer = ({ selectFrom }) =>
+  selectFrom('offers as later')
+    .select('later.id')
+    .whereRef('later.assignmentId', '=', 'offers.assignmentId')
+    .whereRef('later.providerId', '=', 'offers.providerId')
+    .whereRef('later.id', '>', 'offers.id');
+
+/** Those pending, and those lately lost and not replaced, which stay on screen to say why. */
+const currentOfferIds = ({ db, user, now }) => {
+  const own = db.selectFrom('offers').select('id').where('providerId', '=', user.id);
+  const lost = own
+    .where('status', 'in', ['withdrawn', 'expired'])
+    .where('closedAt', '>', addHours(now, -RECENTLY_CLOSED_HOURS))
+    .where(({ not, exists }) => not(exists(laterOffer)));
+  return own.where('status', '=', 'pending').unionAll(lost);
+};
+
 export const listOwnOffers = async (ctx, { current, ...page }) => {
   const { db, user, now } = ctx;
-  const laterOffer = ({ selectFrom }) =>
-    selectFrom('offers as later')
-      .select('later.id')
-      .whereRef('later.assignmentId', '=', 'offers.assignmentId')
-      .whereRef('later.providerId', '=', 'offers.providerId')
-      .whereRef('later.id', '>', 'offers.id');
-  const offers = db
-    .selectFrom('offers')
-    .selectAll()
-    .where('providerId', '=', user.id)
-    .$if(Boolean(current), (query) =>
-      query.where((where) =>
-        where.or([
-          where('status', '=', 'pending'),
-          where.and([
-            where('status', 'in', ['withdrawn', 'expired']),
-            where('closedAt', '>', addHours(now, -RECENTLY_CLOSED_HOURS)),
-            where.not(where.exists(laterOffer)),
-          ]),
-        ]),
-      ),
-    );
+  const all = db.selectFrom('offers').selectAll();
+  const offers = current
+    ? all.where('id', 'in', currentOfferIds(ctx))
+    : all.where('providerId', '=', user.id);
   const { items, nextCursor } = await pageOf(offers, page, ['id'], 'desc');
   const jobs = await whereIn(
     assignmentRows(ctx),

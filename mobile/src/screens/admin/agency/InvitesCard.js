@@ -11,16 +11,20 @@ import { useInvites, useRevokeInvite } from '../../../hooks/useAgency';
 import { useSession } from '../../../hooks/useSession';
 import { copyText } from '../../../services/clipboard';
 import { labelOf } from '../../../utils/options';
+import Slot from '../../common/Slot';
 import InviteBatchDialog from './InviteBatchDialog';
 
-const InviteRow = ({ invite: { code, role, expiresAt } }) => {
+const InviteRow = ({ invite: { code, role, expiresAt, email, profile } }) => {
   const { timeZone } = useSession();
   const write = useRevokeInvite(code);
   const button = (label) => ({ label, variant: 'plain', 'aria-label': `${label} ${code}` });
   return (
     <ActionRow
       title={code}
-      lines={[`${labelOf(role)} · until ${formatInstant(expiresAt, timeZone)}`]}
+      lines={[
+        email && `For ${profile.name}, ${email}`,
+        `${labelOf(role)} · until ${formatInstant(expiresAt, timeZone)}`,
+      ]}
     >
       <Button {...button('Copy')} small onPress={() => copyText(code, 'Code')} />
       <Button {...button('Revoke')} small tone="danger" write={write} onPress={write.run} />
@@ -46,6 +50,7 @@ const InvitesCard = () => {
           )
         }
       </Loaded>
+      {invites.items.some(({ email }) => email) && <Slot name="listTools" list="invites" />}
       <ShowMore list={invites} />
       {inviting && <InviteBatchDialog onClose={() => setInviting(false)} />}
     </Card>
