@@ -87,11 +87,11 @@ test('from upload to a revocation and the renewal that clears it, both screens c
   await phone.sees(/^Verified 11 Jan 2027 by Sample Dispatcher. Checked the issuer's registry/);
 
   const job = await newJob(admin, { requiredCredentialType: 'Court certification' });
-  const board = await openDesk(`assignments/match/${job.id}`);
+  const board = await openDesk(`assignments/job/${job.id}/match`);
   await board.press(/^Offer to the top/);
   await phone.go('');
   await phone.press(/^Accept/);
-  await board.go(`assignments/assignment/${job.id}`);
+  await board.go(`assignments/job/${job.id}`);
   await board.sees(/SAMPLE-7/);
 
   await desk.tab('All');
@@ -128,7 +128,7 @@ test('from upload to a revocation and the renewal that clears it, both screens c
 test('Acceptance 9: a credential that ended yesterday expires overnight, and stops matching', async () => {
   await verifiedCredential(admin, provider, { expiresOn: '2027-01-31' });
   const job = await newJob(admin, COURT);
-  const [desk, phone] = [await openDesk(`assignments/match/${job.id}`), await openWallet()];
+  const [desk, phone] = [await openDesk(`assignments/job/${job.id}/match`), await openWallet()];
   await desk.sees('Eligible');
 
   await phone.press(/^court/);

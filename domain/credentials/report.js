@@ -2,7 +2,7 @@
 import { html } from '../documents/html.js';
 import { facts, muted, printable, table } from '../documents/printable.js';
 import { localDate } from '../time/calendar.js';
-import { formatDate, formatHours, formatInstant } from '../time/format.js';
+import { formatDate, formatHours } from '../time/format.js';
 import { countOf } from '../words.js';
 import { REVIEW_METHODS } from './schemas.js';
 import { STATE_NAMES } from './states.js';
@@ -73,7 +73,7 @@ export const reportDocument = (report, { name, timeZone }) => {
           countOf(jobs.length, 'completed job'),
           `${counts.covered} covered\n${counts.uncovered} not covered\n${counts.unrequired} with no requirement`,
         ],
-        ['Made', formatInstant(madeAt, timeZone)],
+        ['Made', formatDate(localDate(madeAt, timeZone))],
       ]),
       table(columns, jobs),
     ],

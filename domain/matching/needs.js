@@ -18,7 +18,6 @@ export const needsOf = (job, { agency, client, listEntries }) => {
         .map((entry) => [entry.providerId, entry.clientId ? 'client' : 'consumer']),
     );
   return {
-    ...rangeOf(job),
     id: job.id,
     agency,
     serviceType: job.serviceType,
@@ -27,5 +26,7 @@ export const needsOf = (job, { agency, client, listEntries }) => {
     site: isOnSite(job) ? { lat: job.lat, lng: job.lng } : null,
     preferred: listed('preferred'),
     doNotSend: listed('do-not-send'),
+    // Last: a literal that starts with a spread gets a shape of its own in V8, which slows Match.
+    ...rangeOf(job),
   };
 };

@@ -26,7 +26,11 @@ export const useCredential = (id) => {
   const own = useWallet(undefined, { enabled: !isAdmin }).data?.items.find(
     (credential) => credential.id === id,
   );
-  return useRecord(`/credentials/${id}`, { live, placeholderData: isAdmin ? undefined : own });
+  // An admin never starts from a cached copy, since a verdict names the version first shown.
+  return useRecord(`/credentials/${id}`, {
+    live,
+    ...(isAdmin ? { gcTime: 0 } : { placeholderData: own }),
+  });
 };
 
 export const useReviews = (id) =>

@@ -1,10 +1,27 @@
+// A private picture, fetched with the token and held in memory alone. Neither a browser's <img> nor
+// Android's Image, given one source, would send the header.
+import { useQuery } from '@tanstack/react-query';
+import { fromByteArray } from 'base64-js';
 import { api } from '../services/api';
 
-/** An Image's source for a picture that needs the token. */
-export const pictureSource = (path) => ({
-  uri: api.defaults.baseURL + path,
-  headers: { Authorization: api.defaults.headers.common.Authorization },
-});
+const KEPT_MS = 60_000;
+const TIMEOUT_MS = 60_000;
 
-/** `{source, failed, retry}`. A phone's Image fetches for itself, and reports failure through `onError`. */
-export const usePicture = (path) => ({ source: path ? pictureSource(path) : undefined });
+/** `{source, failed, retry}` for the JPEG at `path`, which may be null. */
+export const usePicture = (path) => {
+  const { data, error, isPaused, refetch } = useQuery({
+    queryKey: [path],
+    queryFn: async ({ signal }) => {
+      const bytes = await api.get(path, {
+        responseType: 'arraybuffer',
+        signal,
+        timeout: TIMEOUT_MS,
+      });
+      return { uri: `data:image/jpeg;base64,${fromByteArray(new Uint8Array(bytes))}` };
+    },
+    enabled: Boolean(path),
+    staleTime: Infinity,
+    gcTime: KEPT_MS,
+  });
+  return { source: data, failed: !data && Boolean(error || isPaused), retry: refetch };
+};

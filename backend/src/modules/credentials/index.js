@@ -6,4 +6,4 @@ import { keepProof } from './proofService.js';
 
 export const routes = [...credentialRoutes, ...catalogueRoutes, ...complianceRoutes];
 export const listeners = { 'assignment.changed': keepProof };
-export const sweeps = { runNightly };
+export const sweeps = { nightly: (runtime, signal) => runNightly(runtime, { signal }) };

@@ -97,7 +97,7 @@ const addUp = (totals, counts) => {
   for (const name of Object.keys(totals)) totals[name] += counts[name] ?? 0;
 };
 
-const sweepAgency = async (runtime, agency) => {
+const sweepAgency = async (runtime, agency, signal) => {
   const today = localDate(runtime.clock.now(), agency.timeZone);
   const holders = await keptCredentials(runtime)
     .clearSelect()
@@ -110,6 +110,8 @@ const sweepAgency = async (runtime, agency) => {
   const totals = { expired: 0, unrenewed: 0, reminded: 0 };
   while (holders.length) {
     await letOthersRun();
+    // The night is not marked done, so the next start goes on from here.
+    if (signal?.aborted) return totals;
     const ids = holders.splice(0, PROVIDERS_PER_BATCH).map(({ providerId }) => providerId);
     addUp(totals, await runtime.write({ agency }, (ctx) => sweepProviders(ctx, ids)));
   }
@@ -118,7 +120,7 @@ const sweepAgency = async (runtime, agency) => {
 };
 
 /** Sweeps each agency whose day has turned since its last run, or with `always`, every agency. */
-export const runNightly = async (runtime, { always = false } = {}) => {
+export const runNightly = async (runtime, { always = false, signal } = {}) => {
   const now = runtime.clock.now();
   const isDue = ({ nightlyOn, createdAt, timeZone }) =>
     (nightlyOn ?? localDate(createdAt, timeZone)) !== localDate(now, timeZone);
@@ -129,8 +131,9 @@ export const runNightly = async (runtime, { always = false } = {}) => {
 
   const totals = { agencies: 0, expired: 0, reminded: 0, failed: 0 };
   for (const agency of always ? agencies : agencies.filter(isDue)) {
+    if (signal?.aborted) break;
     try {
-      addUp(totals, { agencies: 1, ...(await sweepAgency(runtime, agency)) });
+      addUp(totals, { agencies: 1, ...(await sweepAgency(runtime, agency, signal)) });
     } catch (error) {
       totals.failed += 1;
       runtime.logger.error({ err: error, agencyId: agency.id }, 'the nightly job failed');

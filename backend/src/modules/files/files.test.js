@@ -31,9 +31,10 @@ test.each(['jpeg', 'png', 'webp'])(
   },
 );
 
-test('the thumbnail of a photo taken sideways is upright', async () => {
+test('a photo taken sideways is shown upright', async () => {
   const file = await stored(await samplePhoto('jpeg', { orientation: 6 }));
   expect(await pictureAt(`${file.url}/thumbnail`)).toMatchObject({ width: 213, height: 320 });
+  expect(await pictureAt(`${file.url}/pages/1`)).toMatchObject({ width: 600, height: 900 });
 });
 
 test('a HEIC photo becomes a JPEG of the same picture', async () => {

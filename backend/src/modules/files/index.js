@@ -1,20 +1,19 @@
 import { parseFields } from '#domain/fields.js';
-import { pageParameters, PDF, STORED_TYPES } from '#domain/files/documents.js';
+import { pageParameters, STORED_TYPES } from '#domain/files/documents.js';
 import { found, problem } from '#domain/problems.js';
 import { MEMBERS } from '../../middleware/authenticate.js';
 import { RawReply } from '../../middleware/mountRoute.js';
 import { findFile } from './fileStore.js';
-import { pdfPage } from './pictures.js';
+import { pageAsJpeg } from './pictures.js';
 
 const fileReply = (mimeType, bytes) =>
   new RawReply((response) => response.attachment(`document.${STORED_TYPES[mimeType]}`).send(bytes));
 
 const pageReply = async (ctx, params) => {
-  const { mimeType, pageCount, bytes } = await findFile(ctx, params.id, 'bytes');
+  const file = await findFile(ctx, params.id, 'bytes');
   const { page } = parseFields(pageParameters, params);
-  if (page > pageCount) throw problem('not_found');
-  if (mimeType !== PDF) return fileReply(mimeType, bytes);
-  return fileReply('image/jpeg', found(await pdfPage(bytes, page).catch(() => null)));
+  if (page > file.pageCount) throw problem('not_found');
+  return fileReply('image/jpeg', found(await pageAsJpeg(file, page).catch(() => null)));
 };
 
 export const routes = [
@@ -39,7 +38,7 @@ export const routes = [
   {
     method: 'get',
     path: '/files/:id/pages/:page',
-    summary: 'A page of a document as a picture, counted from 1',
+    summary: 'A page of a document as a JPEG, counted from 1',
     access: MEMBERS,
     handle: (ctx, { params }) => pageReply(ctx, params),
   },

@@ -35,8 +35,10 @@ const pixelsToJpeg = ({ data, width, height }, side) =>
 export const heicToJpeg = async (bytes) =>
   pixelsToJpeg(await decode('decodeHeic', { bytes }), PHOTO_SIDE);
 
-export const pdfPage = async (bytes, page) =>
-  pixelsToJpeg(await decode('renderPdfPage', { bytes, page, side: PAGE_SIDE }), PAGE_SIDE);
+export const pageAsJpeg = async ({ mimeType, bytes }, page) =>
+  mimeType === PDF
+    ? pixelsToJpeg(await decode('renderPdfPage', { bytes, page, side: PAGE_SIDE }), PAGE_SIDE)
+    : toJpeg(bytes, PAGE_SIDE);
 
 export const previewOf = async (mimeType, bytes) => {
   if (mimeType !== PDF) return { pageCount: 1, thumbnail: await toJpeg(bytes, THUMBNAIL_SIDE) };

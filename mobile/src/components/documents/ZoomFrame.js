@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import theme from '../../utils/theme';
 
-const ZoomFrame = ({ source, label, height, zoom, turns, onError }) => {
+const ZoomFrame = ({ source, label, height, zoom, turns }) => {
   const [width, setWidth] = useState(0);
   const canvas = { width: width * zoom, height: height * zoom };
   const picture = turns % 2 ? { width: canvas.height, height: canvas.width } : canvas;
   const image = (
     <View style={[styles.canvas, canvas]}>
       <Image
-        {...{ source, onError }}
+        source={source}
         accessibilityLabel={label}
         resizeMode="contain"
         style={[picture, { transform: [{ rotate: `${turns * 90}deg` }] }]}

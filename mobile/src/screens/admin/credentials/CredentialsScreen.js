@@ -19,6 +19,7 @@ import CredentialRow from '../../common/credentials/CredentialRow';
 import Slot from '../../common/Slot';
 import CredentialReview from './CredentialReview';
 
+const LIST_WIDTH = 390;
 const STATUS_OPTIONS = optionsOf(CREDENTIAL_STATUSES);
 const EMPTY = {
   queue: {
@@ -105,6 +106,7 @@ const CredentialsScreen = ({ route, navigation }) => {
   return (
     <SplitView
       selection={selection}
+      listWidth={LIST_WIDTH}
       emoji="🪪"
       prompt="Choose a credential"
       detail={(id) => <CredentialReview id={id} onNext={isQueue ? selection.open : undefined} />}

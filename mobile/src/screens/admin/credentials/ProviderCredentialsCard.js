@@ -18,7 +18,7 @@ import VerdictButtons from './VerdictButtons';
 
 const Entry = ({ credential }) => {
   const navigation = useNavigation();
-  const { id, file, verifiedAt } = credential;
+  const { id, file, status } = credential;
   const title = credentialTitle(credential);
   return (
     <Stack gap="sm" role="group" aria-label={title}>
@@ -34,7 +34,7 @@ const Entry = ({ credential }) => {
           </Emoji>
         </Touchable>
       </Row>
-      {!verifiedAt && <VerdictButtons small credential={credential} />}
+      {status === 'pending' && <VerdictButtons small credential={credential} />}
     </Stack>
   );
 };

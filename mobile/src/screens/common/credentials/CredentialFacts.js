@@ -1,12 +1,13 @@
 // A credential's document beside its fields. Children go under the fields.
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { verificationWords } from '#domain/credentials/report.js';
 import { STATE_NAMES } from '#domain/credentials/states.js';
 import { formatDate } from '#domain/time/format.js';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import Columns from '../../../components/common/Columns';
 import Facts from '../../../components/common/Facts';
+import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
 import { useToday } from '../../../hooks/useNow';
@@ -16,7 +17,7 @@ import { useWide } from '../../../utils/useWide';
 import DocumentPane from '../documents/DocumentPane';
 import DocumentViewer from '../documents/DocumentViewer';
 
-const PANE_HEIGHT = { wide: 400, narrow: 260 };
+const PANE_HEIGHT = { wide: 400, narrow: 240 };
 
 const CredentialFacts = ({ credential, children }) => {
   const { timeZone } = useSession();
@@ -25,8 +26,8 @@ const CredentialFacts = ({ credential, children }) => {
   const expiry = expiryOf(credential, useToday());
   const { file, typeName, type, issuedOn } = credential;
   return (
-    <Columns min={330}>
-      <Card title="Document" emoji="📎">
+    <Row wrap gap="md" align="flex-start">
+      <Card style={styles.document}>
         {file ? (
           <DocumentPane key={file.url} {...{ file, height }} title={typeName}>
             <Button small variant="outline" label="Enlarge" onPress={() => setViewing(true)} />
@@ -38,8 +39,8 @@ const CredentialFacts = ({ credential, children }) => {
           <DocumentViewer file={file} title={typeName} onClose={() => setViewing(false)} />
         )}
       </Card>
-      <Stack>
-        <Card title="Details" emoji="🪪">
+      <Stack style={styles.fields}>
+        <Card>
           <Facts
             rows={[
               ['Entered as', type !== typeName && type],
@@ -60,8 +61,13 @@ const CredentialFacts = ({ credential, children }) => {
         </Card>
         {children}
       </Stack>
-    </Columns>
+    </Row>
   );
 };
+
+const styles = StyleSheet.create({
+  document: { flexGrow: 3, flexShrink: 1, flexBasis: 310 },
+  fields: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});
 
 export default CredentialFacts;

@@ -18,8 +18,15 @@ const CredentialRow = ({ selected, onPress, ...summary }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { ...cardSurface, flexDirection: 'row', alignItems: 'flex-start', gap: theme.space.md },
-  selected: { backgroundColor: theme.tones.info.tint },
+  row: {
+    ...cardSurface,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: theme.space.md,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  selected: { borderColor: theme.tones.info.solid },
 });
 
 export default CredentialRow;

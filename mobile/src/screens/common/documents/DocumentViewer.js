@@ -1,40 +1,56 @@
-// A stored file on the whole screen: pinch to zoom, swipe for the next page. Render it only while open.
+// A stored file on the whole screen, with pinch to zoom. Render it only while it is open.
+import { createContext, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ImageViewing from 'react-native-image-viewing';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../../components/common/Button';
 import Row from '../../../components/common/Row';
+import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
-import { pictureSource } from '../../../hooks/usePicture';
+import PageTurner from '../../../components/documents/PageTurner';
+import PictureWait from '../../../components/documents/PictureWait';
+import { usePicture } from '../../../hooks/usePicture';
 import theme from '../../../utils/theme';
 import DocumentDialog from './DocumentDialog';
+import SaveFileButton from './SaveFileButton';
 
-const DocumentViewer = ({ file, title, onClose }) => {
+// The library takes its header as a component, and would mount a new one afresh at each render.
+const HeaderContext = createContext(null);
+const Header = () => useContext(HeaderContext);
+
+const Pages = ({ file, title, onClose }) => {
   const { top } = useSafeAreaInsets();
-  const { url, pageCount } = file;
-  if (!pageCount) return <DocumentDialog {...{ file, title, onClose }} />;
-
-  const pages = Array.from({ length: pageCount }, (_, index) =>
-    pictureSource(`${url}/pages/${index + 1}`),
-  );
-  const header = ({ imageIndex }) => (
-    <Row spread style={[styles.header, { paddingTop: top + theme.space.sm }]}>
-      <Text variant="strong" heading={2}>
-        {pageCount > 1 ? `${title}, page ${imageIndex + 1} of ${pageCount}` : title}
-      </Text>
-      <Button small variant="outline" label="Close" onPress={onClose} />
-    </Row>
+  const [page, setPage] = useState(1);
+  const picture = usePicture(`${file.url}/pages/${page}`);
+  const header = (
+    <Stack gap="sm" style={[styles.header, { paddingTop: top + theme.space.sm }]}>
+      <Row>
+        <Text variant="strong" heading={2} style={styles.title}>
+          {title}
+        </Text>
+        <SaveFileButton file={file} label="Share" />
+        <Button small variant="outline" label="Close" onPress={onClose} />
+      </Row>
+      <PageTurner page={page} pageCount={file.pageCount} onPage={setPage} />
+      {!picture.source && <PictureWait picture={picture} />}
+    </Stack>
   );
   return (
-    <ImageViewing
-      visible
-      images={pages}
-      imageIndex={0}
-      HeaderComponent={header}
-      onRequestClose={onClose}
-    />
+    <HeaderContext value={header}>
+      <ImageViewing
+        visible
+        images={picture.source ? [picture.source] : []}
+        imageIndex={0}
+        keyExtractor={() => String(page)}
+        HeaderComponent={Header}
+        onRequestClose={onClose}
+      />
+    </HeaderContext>
   );
 };
+
+const DocumentViewer = (props) =>
+  props.file.pageCount ? <Pages {...props} /> : <DocumentDialog {...props} />;
 
 const styles = StyleSheet.create({
   header: {
@@ -42,6 +58,7 @@ const styles = StyleSheet.create({
     paddingBottom: theme.space.sm,
     backgroundColor: theme.colors.surface,
   },
+  title: { flex: 1 },
 });
 
 export default DocumentViewer;

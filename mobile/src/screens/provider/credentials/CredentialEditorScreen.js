@@ -1,5 +1,5 @@
 // Adds a credential (`type` fills that in), edits `id`, or renews `renews`.
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { CREDENTIAL_FIELDS, credentialSchemaFor } from '#domain/credentials/schemas.js';
@@ -24,6 +24,7 @@ import { useCredentialSuggestions } from '../../../hooks/useSuggestions';
 import { toast } from '../../../services/toast';
 import { STATE_OPTIONS } from '../../../utils/credentialLook';
 import { languageOptions } from '../../../utils/options';
+import TypeDialog from '../../common/credentials/TypeDialog';
 import DocumentField from '../../common/documents/DocumentField';
 
 const valuesOf = (start) => ({
@@ -34,6 +35,7 @@ const valuesOf = (start) => ({
 const CredentialForm = ({ navigation, type, existing, renewed }) => {
   const { agency } = useSession();
   const catalogue = useCatalogue();
+  const [browsing, setBrowsing] = useState(false);
   const start = existing ?? (renewed ? { ...renewed, issuedOn: '', expiresOn: '' } : { type });
   // A language or state is asked for where the type needs one, or the record already has one.
   const asksFor = (typed) => ({
@@ -93,11 +95,28 @@ const CredentialForm = ({ navigation, type, existing, renewed }) => {
           form={form}
           name="type"
           as={SuggestBox}
+          whenEmpty={false}
+          placeholder="Such as RID NIC or TB test"
           label="Type"
           required
           suggestions={useCredentialSuggestions()}
           hint={known && known.name !== typed ? `Counts as ${known.name}` : undefined}
         />
+        {!known && (
+          <Button variant="plain" label="Choose from the list" onPress={() => setBrowsing(true)} />
+        )}
+        {browsing && (
+          <TypeDialog
+            title="Credential types"
+            onChoose={(name) =>
+              form.setValue('type', name, {
+                shouldDirty: true,
+                shouldValidate: form.formState.isSubmitted,
+              })
+            }
+            onClose={() => setBrowsing(false)}
+          />
+        )}
         {asks.language && (
           <Field
             form={form}

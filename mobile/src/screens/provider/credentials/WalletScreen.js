@@ -12,6 +12,8 @@ import CredentialRow from '../../common/credentials/CredentialRow';
 import NeededNotices from './NeededNotices';
 import OwnCredential from './OwnCredential';
 
+const LIST_WIDTH = 420;
+
 const WalletScreen = ({ navigation }) => {
   const wallet = useWallet();
   const selection = useSelection('Credential');
@@ -19,6 +21,7 @@ const WalletScreen = ({ navigation }) => {
   return (
     <SplitView
       selection={selection}
+      listWidth={LIST_WIDTH}
       emoji="🪪"
       prompt="Choose a credential"
       detail={(id) => <OwnCredential id={id} onDeleted={() => selection.open(undefined)} />}
