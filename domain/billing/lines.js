@@ -5,6 +5,16 @@ import { formatDuration } from '../time/format.js';
 import { minutesBetween } from '../time/instants.js';
 import { isLateCancellation } from './terms.js';
 
+export const LINE_FIELDS = [
+  'assignmentId',
+  'kind',
+  'description',
+  'quantity',
+  'unitPrice',
+  'amount',
+  'job',
+];
+
 export const EXTRA_KINDS = ['mileage', 'expense'];
 export const isExtra = ({ kind }) => EXTRA_KINDS.includes(kind);
 

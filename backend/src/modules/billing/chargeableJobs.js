@@ -1,5 +1,6 @@
 // The jobs that money is owed for. Billing's own columns on a job are written here, without history.
 import { sql } from 'kysely';
+import { UNBILLED_COLUMNS } from '#domain/billing/unbilled.js';
 import { inChunks } from '../../db/rows.js';
 
 // Spelled as in the partial indexes, or neither database would use them.
@@ -7,22 +8,13 @@ const CHARGEABLE = sql`(status = 'completed' or "cancellationBillable")`;
 
 /** What pricing and flagging a job reads. */
 export const PRICED_COLUMNS = [
+  ...UNBILLED_COLUMNS,
   'id',
   'reference',
   'title',
-  'clientId',
   'clientName',
   'clientReference',
-  'status',
-  'start',
-  'end',
-  'checkInAt',
-  'checkOutAt',
-  'noShow',
-  'correctionRequest',
   'cancelledAt',
-  'billingTerms',
-  'billRate',
   'payRate',
 ];
 

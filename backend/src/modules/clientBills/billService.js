@@ -1,5 +1,5 @@
 // Issuing, reading and voiding client bills.
-import { billLines, changesCharge } from '#domain/billing/lines.js';
+import { billLines, changesCharge, LINE_FIELDS } from '#domain/billing/lines.js';
 import { billingProblem } from '#domain/billing/problems.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { totalOf } from '#domain/money/amounts.js';
@@ -11,16 +11,6 @@ import { markJobs } from '../billing/chargeableJobs.js';
 import { nextNumber } from '../billing/documentNumbers.js';
 import { agencyParty, termsOf } from '../billing/termsService.js';
 import { jobsInPeriod } from './unbilledService.js';
-
-const LINE_FIELDS = [
-  'assignmentId',
-  'kind',
-  'description',
-  'quantity',
-  'unitPrice',
-  'amount',
-  'job',
-];
 
 /** For admins only. */
 export const filteredBills = ({ db, agency }, { status, clientId }) =>

@@ -1,4 +1,5 @@
 // Reading invoices as the caller may see them, and writing their rows.
+import { LINE_FIELDS } from '#domain/billing/lines.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { found } from '#domain/problems.js';
 import { pick } from '#domain/records.js';
@@ -6,18 +7,6 @@ import { pageOf, whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { markJobs } from '../billing/chargeableJobs.js';
 import { deleteFile, describeFiles } from '../files/fileStore.js';
-
-const LINE_FIELDS = [
-  'id',
-  'invoiceId',
-  'assignmentId',
-  'kind',
-  'description',
-  'quantity',
-  'unitPrice',
-  'amount',
-  'job',
-];
 
 const visibleInvoices = (ctx) =>
   ctx.db
@@ -83,7 +72,7 @@ export const showInvoice = async (ctx, id) => {
   return {
     ...invoice,
     lines: lines.map((line) => ({
-      ...withFlag(pick(line, LINE_FIELDS)),
+      ...withFlag(pick(line, ['id', 'invoiceId', ...LINE_FIELDS])),
       receipt: fileOf(line.receiptId),
     })),
     copiedTo: (invoice.status === 'rejected' && (await copyOf(ctx, invoice))) || null,

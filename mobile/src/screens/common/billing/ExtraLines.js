@@ -1,6 +1,6 @@
 // The editor's mileage and expense lines. `jobs` are the chosen ones, which a line can name.
 import { useState } from 'react';
-import { extraLine } from '#domain/billing/lines.js';
+import { extraLine, referencesOf } from '#domain/billing/lines.js';
 import { MAX_EXTRA_LINES } from '#domain/billing/schemas.js';
 import { formatSpan } from '#domain/time/format.js';
 import LineDetails from '../../../components/billing/LineDetails';
@@ -15,11 +15,12 @@ import ExtraLineDialog from './ExtraLineDialog';
 const ExtraLines = ({ value: lines, onChange, jobs }) => {
   const { timeZone } = useSession();
   const [editing, setEditing] = useState(null);
-  const jobOptions = jobs.map(({ id, lines: [{ job, description }] }) => ({
+  const references = referencesOf(jobs.flatMap((job) => job.lines));
+  const optionOf = ({ id, lines: [{ job, description }] }) => ({
     value: id,
     label: job.reference,
     hint: `${description}, ${formatSpan(job, timeZone)}`,
-  }));
+  });
 
   const add = (kind, starting) =>
     setEditing({
@@ -37,10 +38,7 @@ const ExtraLines = ({ value: lines, onChange, jobs }) => {
     <Card title="Mileage and expenses">
       {lines.map((line, index) => (
         <Stack key={index} gap="xs">
-          <LineDetails
-            line={extraLine(line)}
-            reference={jobOptions.find(({ value }) => value === line.assignmentId)?.label}
-          />
+          <LineDetails line={extraLine(line)} reference={references.get(line.assignmentId)} />
           <Row wrap>
             {(line.receipt || line.document) && <Tag emoji="📎" label="Receipt attached" />}
             <Button
@@ -82,7 +80,7 @@ const ExtraLines = ({ value: lines, onChange, jobs }) => {
       {editing && (
         <ExtraLineDialog
           line={editing.line}
-          jobOptions={jobOptions}
+          jobOptions={jobs.map(optionOf)}
           onDone={keep}
           onClose={() => setEditing(null)}
         />

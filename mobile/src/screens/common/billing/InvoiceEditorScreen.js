@@ -1,6 +1,6 @@
 // Writes a new invoice, or edits the draft `id`. `jobs` is "all", or one job to start with.
 // `from` is the invoice that was on screen, to which saving that same invoice goes back.
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { invoiceAllows } from '#domain/billing/invoiceStates.js';
 import { extraLine, isExtra } from '#domain/billing/lines.js';
@@ -8,6 +8,8 @@ import { EMPTY_INVOICE_MESSAGE, newInvoiceSchema } from '#domain/billing/schemas
 import { totalOf } from '#domain/money/amounts.js';
 import { fieldProblem } from '#domain/problems.js';
 import { groupBy, indexBy } from '#domain/records.js';
+import { toMs } from '#domain/time/instants.js';
+import { countOf } from '#domain/words.js';
 import JobChoice from '../../../components/billing/JobChoice';
 import TotalRow from '../../../components/billing/TotalRow';
 import Button from '../../../components/common/Button';
@@ -26,6 +28,8 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useSession } from '../../../hooks/useSession';
 import ExtraLines from './ExtraLines';
 
+const JOBS_AT_A_TIME = 25;
+
 const jobsOn = (draft) =>
   [...groupBy(draft?.lines.filter((line) => !isExtra(line)) ?? [], 'assignmentId')].map(
     ([id, lines]) => ({ id, lines }),
@@ -34,14 +38,15 @@ const jobsOn = (draft) =>
 const startOf = ({ lines }) => lines[0].job.start;
 
 const choicesOf = (draft, billable) =>
-  [...indexBy([...billable, ...jobsOn(draft)], 'id').values()].sort((a, b) =>
-    startOf(a).localeCompare(startOf(b)),
+  [...indexBy([...billable, ...jobsOn(draft)], 'id').values()].sort(
+    (a, b) => toMs(startOf(a)) - toMs(startOf(b)),
   );
 
 const Editor = ({ draft, billable, providerId, jobs: wanted, saver, onSaved }) => {
   const { timeZone, currency } = useSession();
   const [intent, setIntent] = useState(null);
-  const choices = choicesOf(draft, billable);
+  const [shown, setShown] = useState(JOBS_AT_A_TIME);
+  const choices = useMemo(() => choicesOf(draft, billable), [draft, billable]);
   const firstChosen = draft
     ? jobsOn(draft)
     : choices.filter(({ id }) => [id, 'all'].includes(wanted));
@@ -113,7 +118,10 @@ const Editor = ({ draft, billable, providerId, jobs: wanted, saver, onSaved }) =
               message={form.failure.detail}
             />
           )}
-          <TotalRow {...{ total, currency }} />
+          <TotalRow
+            label={`Total with ${countOf(chosen.length, 'job')}`}
+            {...{ total, currency }}
+          />
           <Row wrap>
             {saveButton('Save draft', false, 'outline')}
             {saveButton('Submit', true, 'solid')}
@@ -133,7 +141,7 @@ const Editor = ({ draft, billable, providerId, jobs: wanted, saver, onSaved }) =
           onChange={(on) => choose(on ? choices : [])}
         />
       )}
-      {choices.map((job) => (
+      {choices.slice(0, shown).map((job) => (
         <JobChoice
           key={job.id}
           lines={job.lines}
@@ -142,6 +150,13 @@ const Editor = ({ draft, billable, providerId, jobs: wanted, saver, onSaved }) =
           onChange={(on) => choose(on ? [...chosen, job] : chosen.filter((other) => other !== job))}
         />
       ))}
+      {choices.length > shown && (
+        <Button
+          variant="plain"
+          label={`Show more (${choices.length - shown} left)`}
+          onPress={() => setShown(shown + JOBS_AT_A_TIME)}
+        />
+      )}
       <Field form={form} name="lines" as={ExtraLines} jobs={chosen} />
       <Field
         form={form}
