@@ -3,6 +3,8 @@
 export const MAX_OPEN_SEATS = 5000;
 /** Open seats times active providers. */
 export const MAX_PAIRINGS = 8_000_000;
+/** A plan that takes longer, its wait for a thread included, has failed. */
+export const MAX_PLAN_MINUTES = 5;
 /** Accepted jobs that one rescue may move. */
 export const MAX_RESCUE_MOVES = 4;
 

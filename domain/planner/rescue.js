@@ -2,14 +2,19 @@
 import { compareFits } from '../matching/ranking.js';
 import { overlaps } from '../time/ranges.js';
 import { MAX_RESCUE_MOVES } from './limits.js';
-import { fitJudge, isQualified, tooCloseTo } from './obstacles.js';
+import { fitJudge, isQualified, obstacleJudge, tooCloseTo } from './obstacles.js';
 
 const MOST_JOBS_CONSIDERED = 150;
 
-export const withoutBooking = (provider, id) => ({
+const withoutBooking = (provider, id) => ({
   ...provider,
   bookings: provider.bookings.filter((booking) => booking.id !== id),
 });
+
+export const isAnyoneFree = (seat, providers) => {
+  const obstacleOf = obstacleJudge(seat);
+  return providers.some((provider) => !obstacleOf(provider));
+};
 
 /** The fits of those who could take a seat, best first; `givesUp` is the one job in their way, if any. */
 const takersOf = (seat, providers) => {
@@ -33,12 +38,14 @@ const takersOf = (seat, providers) => {
  * over the job that the provider before gives up. A single move means that someone is free, and
  * null that no chain was found. `loadMovable(ids)` gives the seats of the jobs that may be moved.
  */
-export const findRescue = async (seat, providers, loadMovable) => {
+export const findRescue = async (seat, providers, loadMovable, pause) => {
   const seen = new Set();
   let level = [{ seat, moves: [] }];
   for (let depth = 0; level.length; depth += 1) {
     const chains = new Map();
     for (const { seat: current, moves } of level) {
+      // Each job is weighed against the whole roster, so others get a turn in between.
+      await pause?.();
       const others = providers.filter(({ id }) => !moves.some((move) => move.provider.id === id));
       for (const { provider, availability, givesUp } of takersOf(current, others)) {
         const longer = [...moves, { seat: current, provider, availability }];

@@ -1,8 +1,9 @@
 // Starting, following and cancelling a plan. Nothing here changes a job or tells a provider.
-import { MAX_OPEN_SEATS, MAX_PAIRINGS } from '#domain/planner/limits.js';
+import { MAX_OPEN_SEATS, MAX_PAIRINGS, MAX_PLAN_MINUTES } from '#domain/planner/limits.js';
 import { plannerProblem } from '#domain/planner/problems.js';
 import { isBusy } from '#domain/planner/states.js';
 import { groupBy, pick } from '#domain/records.js';
+import { MINUTE_MS } from '#domain/time/instants.js';
 import { countOf } from '#domain/words.js';
 import { newId, sliceOf } from '../../db/rows.js';
 import { providerRows } from '../providers/providerQueries.js';
@@ -10,7 +11,7 @@ import { allProviders, spanOf } from '../providers/roster.js';
 import { calendarsOf, periodOf } from '../schedule/calendarService.js';
 import { currentPlan, deletePlan, findPlan, replacePlan, updatePlan } from './planStore.js';
 import { planInThread } from './planThreads.js';
-import { letOthersIn, loadProviders, loadSeats, openJobRows } from './seatQueries.js';
+import { loadProviders, loadSeats, openJobRows } from './seatQueries.js';
 
 const PROGRESS_EVERY_MS = 400;
 const JOB_FIELDS = [
@@ -47,7 +48,6 @@ const propose = async (ctx, request, thread) => {
   const jobs = await openJobRows(ctx, period).orderBy('id').limit(MAX_OPEN_SEATS).execute();
   const seats = await loadSeats(ctx, jobs);
   const providers = jobs.length ? await loadProviders(ctx, spanOf(jobs)) : [];
-  await letOthersIn();
   const plan = await planInThread({ ...request, seats, providers, now: ctx.now }, thread);
   return { ...plan, jobs: jobs.map((job) => pick(job, JOB_FIELDS)) };
 };
@@ -57,8 +57,10 @@ const run = async (runtime, caller, { id, request }) => {
   const save = (changes) => runtime.write(caller, (ctx) => updatePlan(ctx, id, changes));
   const progress = new Float32Array(new SharedArrayBuffer(Float32Array.BYTES_PER_ELEMENT));
   const stop = new AbortController();
+  const overdue = AbortSignal.timeout(MAX_PLAN_MINUTES * MINUTE_MS);
   const heartbeat = setInterval(async () => {
-    if (!(await save({ progress: progress[0] }).catch(() => false))) stop.abort();
+    const isWanted = await save({ progress: progress[0] }).catch(() => false);
+    if (!isWanted || overdue.aborted) stop.abort();
   }, PROGRESS_EVERY_MS);
   try {
     const proposal = await propose(runtime.read(caller), request, {

@@ -1,4 +1,7 @@
 // Makes plans off the main thread, which stays free for requests.
+import { serialize } from 'node:v8';
+import { inChunks } from '../../db/rows.js';
+import { letOthersIn } from './seatQueries.js';
 
 // Further plans wait their turn, so many agencies at once cannot take every core.
 const MAX_THREADS = 2;
@@ -6,8 +9,15 @@ const IDLE_MS = 10 * 60_000;
 
 let pool;
 
+// Copying a large roster to another thread in one go would hold up every request.
+const inParcels = (records) =>
+  inChunks(records, async (chunk) => {
+    await letOthersIn();
+    return serialize(chunk);
+  });
+
 /** `progress` is a Float32Array over shared memory. Aborting `signal` ends the thread at once. */
-export const planInThread = async (input, { progress, signal }) => {
+export const planInThread = async ({ seats, providers, ...rest }, { progress, signal }) => {
   const { Piscina } = await import('piscina');
   pool ??= new Piscina({
     filename: new URL('planWorker.js', import.meta.url).href,
@@ -15,5 +25,6 @@ export const planInThread = async (input, { progress, signal }) => {
     maxThreads: MAX_THREADS,
     idleTimeout: IDLE_MS,
   });
-  return pool.run({ input, progress }, { signal });
+  const parcels = { seats: await inParcels(seats), providers: await inParcels(providers) };
+  return pool.run({ ...rest, ...parcels, progress }, { signal });
 };

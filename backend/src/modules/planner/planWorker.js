@@ -1,5 +1,11 @@
 // Runs in a worker thread. `progress` is shared memory, so reporting costs the search nothing.
+import { deserialize } from 'node:v8';
 import { makePlan } from '#domain/planner/makePlan.js';
 
-export default ({ input, progress }) =>
-  makePlan(input, { onProgress: (share) => void (progress[0] = share) });
+const unpack = (parcels) => parcels.flatMap((parcel) => deserialize(parcel));
+
+export default ({ seats, providers, progress, ...rest }) =>
+  makePlan(
+    { ...rest, seats: unpack(seats), providers: unpack(providers) },
+    { onProgress: (share) => void (progress[0] = share) },
+  );

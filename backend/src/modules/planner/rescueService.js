@@ -3,14 +3,14 @@ import { canBeOffered, hasStarted } from '#domain/assignments/offers.js';
 import { isUnfilled } from '#domain/assignments/states.js';
 import { obstacleJudge } from '#domain/planner/obstacles.js';
 import { plannerProblem } from '#domain/planner/problems.js';
-import { findRescue } from '#domain/planner/rescue.js';
+import { findRescue, isAnyoneFree } from '#domain/planner/rescue.js';
 import { indexBy, pick } from '#domain/records.js';
 import { whereIn } from '../../db/rows.js';
 import { assignmentRows, findAssignment } from '../assignments/assignmentStore.js';
 import { reassign } from '../offers/holdService.js';
 import { findCandidates } from '../offers/offerService.js';
 import { candidatesFor } from '../providers/roster.js';
-import { loadSeats } from './seatQueries.js';
+import { letOthersIn, loadSeats } from './seatQueries.js';
 
 const isMovable = (job, now) => job.status === 'accepted' && !hasStarted(job, now);
 
@@ -27,9 +27,10 @@ export const suggestRescue = async (ctx, id) => {
     return loadSeats(ctx, movable);
   };
   const [seat] = await loadSeats(ctx, [job]);
-  const chain = await findRescue(seat, await candidatesFor(ctx, job), loadMovable);
-  if (chain?.length === 1) return { needed: false, moves: [] };
+  const providers = await candidatesFor(ctx, job);
+  if (isAnyoneFree(seat, providers)) return { needed: false, moves: [] };
 
+  const chain = await findRescue(seat, providers, loadMovable, letOthersIn);
   const moves = (chain ?? []).map(({ seat: moved, provider, availability }, index) => ({
     assignmentId: moved.id,
     ...pick(jobs.get(moved.id), ['reference', 'title', 'start', 'end', 'version']),

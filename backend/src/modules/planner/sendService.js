@@ -7,13 +7,13 @@ import { plannerProblem } from '#domain/planner/problems.js';
 import { indexBy, pick, unique } from '#domain/records.js';
 import { whereIn } from '../../db/rows.js';
 import { assignmentRows } from '../assignments/assignmentStore.js';
-import { sendOffers } from '../offers/offerService.js';
+import { tellProviders, writeOffers } from '../offers/offerService.js';
 import { candidatesById, spanOf } from '../providers/roster.js';
 import { findPlan, updatePlan } from './planStore.js';
 import { letOthersIn, loadSeats } from './seatQueries.js';
 
 // A transaction holds the whole agency, so a large plan goes out in several.
-const JOBS_PER_TRANSACTION = 25;
+const JOBS_PER_TRANSACTION = 15;
 
 /** What has changed since the proposal was made that rules it out, or null. */
 const whyStale = (proposed, { job, seat, provider }, now) => {
@@ -49,9 +49,10 @@ const sendTeams = async (ctx, teams) => {
       if (reasons.some(Boolean)) {
         const reason = reasons[index] ?? 'Another seat of its team was skipped';
         skipped.push({ assignmentId: job.id, ...pick(job, ['reference', 'title']), reason });
-      } else sent.push(await sendOffers(ctx, job, [provider]));
+      } else sent.push(...(await writeOffers(ctx, job, [provider])));
     }
   }
+  await tellProviders(ctx, 'offer', sent);
   return { sent: sent.length, skipped };
 };
 

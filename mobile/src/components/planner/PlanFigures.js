@@ -3,6 +3,7 @@ import { formatDuration } from '#domain/time/format.js';
 import { countOf } from '#domain/words.js';
 import Card from '../common/Card';
 import Notice from '../common/Notice';
+import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Text from '../common/Text';
 import { ceilingWords, gainWords, periodWords } from './planWords';
@@ -28,10 +29,12 @@ const PlanFigures = ({ request, figures, edited }) => {
       <Text variant="label" tone={figures.atMostMore ? undefined : 'success'}>
         {ceilingWords(figures, request.goal)}
       </Text>
-      <Figure label="Work and travel">
-        {formatDuration(filled.minutes)} of {formatDuration(open.minutes)}, with{' '}
-        {formatDuration(filled.travelMinutes)} of travel
-      </Figure>
+      <Row wrap gap="lg" align="flex-start">
+        <Figure label="Work">
+          {formatDuration(filled.minutes)} of {formatDuration(open.minutes)}
+        </Figure>
+        <Figure label="Added travel">{formatDuration(filled.travelMinutes)}</Figure>
+      </Row>
       <Figure label="Against one job at a time">{gainWords(figures)}</Figure>
       {edited && (
         <Notice message="Plan again to use the time that you freed, and to update these figures." />

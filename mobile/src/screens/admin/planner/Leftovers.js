@@ -1,5 +1,6 @@
 // What a plan does not fill: pins that could not stand, jobs left over with why, and jobs dropped.
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatSpan } from '#domain/time/format.js';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -53,8 +54,8 @@ const Leftovers = ({ review: { leftOver, droppedJobs, putBack, start }, refusedP
           {droppedJobs.map((job) => (
             <ListRow key={job.id} {...rowOf(job)}>
               <Button
-                small
-                variant="outline"
+                variant="plain"
+                style={styles.putBack}
                 label="Put back"
                 aria-label={`Put back ${job.reference}`}
                 write={start}
@@ -67,5 +68,7 @@ const Leftovers = ({ review: { leftOver, droppedJobs, putBack, start }, refusedP
     </>
   );
 };
+
+const styles = StyleSheet.create({ putBack: { alignSelf: 'flex-start' } });
 
 export default Leftovers;
