@@ -36,7 +36,8 @@ const drag = async ({ page }, block, row) => {
   await block.hover();
   const { x, y, width, height } = await page.getByRole('group', { name: row }).boundingBox();
   await page.mouse.down();
-  await page.mouse.move(x + width / 2, y + height / 2, { steps: 20 });
+  // So quick that its first move is already off the block.
+  await page.mouse.move(x + width / 2, y + height / 2, { steps: 2 });
   await page.mouse.up();
 };
 

@@ -57,10 +57,11 @@ export const useLiveUpdates = () => {
       changes.stop,
       ...watchForSilence(catchUp),
       onSocket('record:changed', (change) => {
-        changes.note(change);
-        const { user, agency } = useSessionStore.getState().me ?? {};
-        if ([user?.id, agency?.id].includes(change.id) && change.kind !== 'availability')
-          checkAccount();
+        // The settings, the time zone among them, bear on nearly every screen.
+        if (change.kind === 'agency') return catchUp();
+        const isOwn = change.id === useSessionStore.getState().me?.user?.id;
+        if (isOwn && ['user', 'provider'].includes(change.kind)) checkAccount();
+        return changes.note(change);
       }),
       // Whatever happened while the socket was down went unheard.
       onSocket('connect', catchUp),

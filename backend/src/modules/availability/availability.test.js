@@ -169,6 +169,7 @@ describe('time off over a booked job', () => {
     expect(await standing()).toMatchObject([{ id: job.id }]);
     for (const person of [admin, provider])
       expect(warnings(person)).toMatchObject([{ assignmentId: job.id }]);
+    expect((await admin.get('/attention')).items).toMatchObject([{ kind: 'time-off' }]);
     expect(warnings(admin)[0].message).not.toMatch(/Cardiology|Hospital/);
     expect(await admin.get(`/assignments/${job.id}`)).toMatchObject({
       status: 'accepted',
@@ -189,6 +190,14 @@ describe('time off over a booked job', () => {
       end: at('01-14 11:00'),
     });
     expect(await standing()).toEqual([]);
+  });
+
+  test('ends at check-in, and is not raised again', async () => {
+    server.clock.set(job.start);
+    await provider.post(`/assignments/${job.id}/check-in`);
+    expect(await admin.get(`/assignments/${job.id}`)).toMatchObject({ duringTimeOff: false });
+    await provider.post('/availability/free-today');
+    expect((await provider.post('/availability/busy', { hours: 1 })).clashes).toEqual([]);
   });
 
   test('does not pass to the next holder', async () => {

@@ -1,6 +1,6 @@
 // Keeps each booked job's `duringTimeOff` flag true, and warns both sides when it is raised.
 import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
-import { BOOKED_STATUSES, isBooked } from '#domain/assignments/states.js';
+
 import { fallsInTimeOff, timeOffMessage } from '#domain/availability/timeOff.js';
 import { pick } from '#domain/records.js';
 import { addHours } from '#domain/time/instants.js';
@@ -9,10 +9,11 @@ import { assignmentRows, changeAssignment } from '../assignments/assignmentStore
 import { notify } from '../notifications/notificationService.js';
 import { blocksFrom } from './availabilityQueries.js';
 
+// Someone who has checked in is there, and may well tap "busy" for that very reason.
 const comingJobs = (ctx, providerId) =>
   assignmentRows(ctx)
     .where('providerId', '=', providerId)
-    .where('status', 'in', BOOKED_STATUSES)
+    .where('status', '=', 'accepted')
     .where('start', '>', addHours(ctx.now, -24 * MAX_JOB_DAYS))
     .where('end', '>', ctx.now)
     .orderBy('start');
@@ -53,7 +54,7 @@ export const flagJobsInTimeOff = async (ctx, providerId, before, after) => {
 export const settleTimeOff = async (ctx, { before, after }) => {
   if (!before.duringTimeOff || !after.duringTimeOff) return;
   const stands =
-    isBooked(after) &&
+    after.status === 'accepted' &&
     after.providerId === before.providerId &&
     fallsInTimeOff(after, await blocksFrom(ctx, after.providerId), ctx.agency.timeZone);
   // Part of the change that is being recorded and announced, so it makes no entry of its own.

@@ -12,7 +12,7 @@ const JOB_COLUMNS = [
   'clientName',
   'serviceType',
   'languagePair',
-  'mode',
+  'languages',
   'start',
   'end',
   'urgent',

@@ -1,10 +1,8 @@
 // A provider's row on the board. While a job is selected, its label says whether they can take it.
 import { memo, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
 import { calendarWithin, describeDay, inMilliseconds } from '#domain/schedule/days.js';
 import { formatDay } from '#domain/time/format.js';
 import { rangeOf } from '#domain/time/instants.js';
-import theme from '../../utils/theme';
 import JobBlock from './JobBlock';
 import RowLabel from './RowLabel';
 import { fitIn, fitNote, standingNote } from './rowNotes';
@@ -57,22 +55,14 @@ const BoardRow = ({
         <JobBlock
           {...{ job, timeZone }}
           placed={Boolean(axis.hours)}
+          detail={languagesOf(job)}
           tabIndex={selected ? -1 : 0}
           onPress={onOpenJob}
         />
       )}
-      style={isTarget && styles[fit?.eligible === false ? 'refused' : 'target']}
+      ring={isTarget && (fit?.eligible === false ? 'danger' : 'info')}
     />
   );
 };
-
-const ring = (tone) => ({
-  outlineWidth: 3,
-  outlineOffset: -3,
-  outlineStyle: 'solid',
-  outlineColor: theme.tones[tone].solid,
-});
-
-const styles = StyleSheet.create({ target: ring('info'), refused: ring('danger') });
 
 export default memo(BoardRow);

@@ -1,4 +1,4 @@
-// A job on the timeline. Where its place shows its time (`placed`), the room goes to other facts.
+// A job on the timeline. Where its place shows its time (`placed`), `detail` takes that room.
 import { StyleSheet } from 'react-native';
 import { localTime } from '#domain/time/calendar.js';
 import theme from '../../utils/theme';
@@ -7,12 +7,20 @@ import Touchable from '../common/Touchable';
 import { BLOCK_HEIGHT } from './geometry';
 import { lookOf, spokenJob } from './jobLook';
 
-const JobBlock = ({ job, timeZone, selected, placed, onPress, ...props }) => {
+const JobBlock = ({
+  job,
+  timeZone,
+  selected,
+  placed,
+  detail = job.languagePair,
+  onPress,
+  ...props
+}) => {
   const { mark, color, box } = lookOf(job);
   const spoken = spokenJob(job, timeZone);
   const title = `${job.urgent ? 'Urgent: ' : ''}${job.title}`;
   const [first, second] = placed
-    ? [title, job.languagePair ?? job.clientName]
+    ? [title, detail || job.clientName]
     : [`${localTime(job.start, timeZone)}–${localTime(job.end, timeZone)}`, title];
   const words = {
     variant: 'caption',

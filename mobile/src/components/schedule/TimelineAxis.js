@@ -6,17 +6,17 @@ import theme from '../../utils/theme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { hoursOf } from './DayTrack';
-import { LABEL_WIDTH, placeWithin } from './geometry';
+import { labelWidthIn, placeWithin } from './geometry';
 import NowLine from './NowLine';
 
 const HOUR_LABEL_WIDTH = 44;
 
 const TimelineAxis = ({ axis: { days, hours, now, timeZone, width }, onOpenDay }) => {
   const ticks = hours ? hoursOf(hours) : [];
-  const step = Math.ceil((ticks.length * HOUR_LABEL_WIDTH) / (width - LABEL_WIDTH));
+  const step = Math.ceil((ticks.length * HOUR_LABEL_WIDTH) / (width - labelWidthIn(width)));
   return (
     <View style={[styles.axis, { width }]}>
-      <Text variant="caption" muted style={styles.zone}>
+      <Text variant="caption" muted style={[styles.zone, { width: labelWidthIn(width) }]}>
         Times in {formatZone(days[0].end - 1, timeZone)}
       </Text>
       {hours ? (
@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: theme.colors.divider,
   },
-  zone: { width: LABEL_WIDTH, paddingHorizontal: theme.space.md },
+  zone: { paddingHorizontal: theme.space.md },
   cell: { flex: 1, minHeight: theme.size.target, justifyContent: 'center' },
   foot: { position: 'absolute', left: 0, right: 0, bottom: 0, height: theme.space.sm },
 });

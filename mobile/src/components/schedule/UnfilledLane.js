@@ -5,7 +5,18 @@ import JobBlock from './JobBlock';
 import RowLabel from './RowLabel';
 import TimelineRow from './TimelineRow';
 
-const UnfilledLane = ({ lane, axis, selectedId, drag, note, onMore, onSelect, onLift, onDrop }) => (
+const UnfilledLane = ({
+  lane,
+  axis,
+  selectedId,
+  drag,
+  languagesOf,
+  note,
+  onMore,
+  onSelect,
+  onLift,
+  onDrop,
+}) => (
   <TimelineRow
     row={lane}
     axis={axis}
@@ -20,6 +31,7 @@ const UnfilledLane = ({ lane, axis, selectedId, drag, note, onMore, onSelect, on
     }
     renderJob={(job) => (
       <Draggable
+        onTap={() => onSelect(job)}
         onStart={() => onLift(job)}
         onMove={(point) => drag.move(job, point)}
         onEnd={(point) => onDrop(drag.end(point))}
@@ -28,6 +40,7 @@ const UnfilledLane = ({ lane, axis, selectedId, drag, note, onMore, onSelect, on
           job={job}
           timeZone={axis.timeZone}
           placed={Boolean(axis.hours)}
+          detail={languagesOf(job)}
           selected={job.id === selectedId}
           onPress={onSelect}
         />

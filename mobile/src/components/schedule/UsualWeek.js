@@ -48,6 +48,8 @@ const UsualWeek = ({ blocks, onAdd, onEdit, onCopy }) => {
               {own.length > 0 && (
                 <Button
                   variant="plain"
+                  small
+                  style={styles.action}
                   label="Copy"
                   aria-label={`Copy ${name}`}
                   onPress={() => onCopy(weekday)}
@@ -55,6 +57,8 @@ const UsualWeek = ({ blocks, onAdd, onEdit, onCopy }) => {
               )}
               <Button
                 variant="plain"
+                small
+                style={styles.action}
                 label="Add"
                 aria-label={`Add hours on ${name}`}
                 onPress={() => onAdd(weekday)}
@@ -77,6 +81,7 @@ const styles = StyleSheet.create({
     borderColor: theme.colors.divider,
   },
   name: { minWidth: theme.size.target, paddingTop: theme.space.sm + 2, flexShrink: 0 },
+  action: { paddingHorizontal: 0, minWidth: theme.size.target },
   blocks: { flex: 1 },
 });
 

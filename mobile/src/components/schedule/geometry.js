@@ -1,6 +1,7 @@
 // Where things sit on the timeline.
 
-export const LABEL_WIDTH = 216;
+export const labelWidthIn = (rowWidth) => Math.min(216, Math.round(rowWidth / 5));
+
 export const BLOCK_HEIGHT = 44;
 export const BLOCK_GAP = 4;
 

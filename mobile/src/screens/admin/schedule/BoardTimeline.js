@@ -1,6 +1,6 @@
 // The board on a wide screen.
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Stack from '../../../components/common/Stack';
 import BoardRow from '../../../components/schedule/BoardRow';
 import JobBlock from '../../../components/schedule/JobBlock';
@@ -19,6 +19,7 @@ const BoardTimeline = ({ board }) => {
   const { period, rows, unfilled, selected, takersFirst, actions, languagesOf } = board;
   const { timeZone } = useSession();
   const now = useNow();
+  const hasRoomForLegend = useWindowDimensions().height >= 720;
   const lane = useMemo(() => ({ name: 'Unfilled', jobs: unfilled.items }), [unfilled.items]);
   const [drag, dragged] = useDragToRow();
   const { stageRef, listRef: frameRef, rowRef, position } = drag;
@@ -53,7 +54,7 @@ const BoardTimeline = ({ board }) => {
           between={<SelectionBar board={board} style={styles.bar} />}
           renderLane={(_lane, axis) => (
             <UnfilledLane
-              {...{ lane, axis, selectedId, drag }}
+              {...{ lane, axis, selectedId, drag, languagesOf }}
               note={board.unfilledNote}
               onMore={board.showMoreUnfilled}
               onSelect={actions.select}
@@ -70,7 +71,7 @@ const BoardTimeline = ({ board }) => {
             />
           )}
         />
-        <Legend />
+        {hasRoomForLegend && <Legend />}
       </Stack>
       {dragged.job && (
         <Animated.View aria-hidden style={ghost}>

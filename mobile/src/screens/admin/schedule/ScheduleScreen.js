@@ -1,12 +1,17 @@
 // Who is working, who is free and what is unfilled: a timeline where there is room, or else an agenda.
+import { useWindowDimensions } from 'react-native';
 import { useWide } from '../../../utils/useWide';
 import BoardAgenda from './BoardAgenda';
 import BoardTimeline from './BoardTimeline';
 import GiveJobDialog from './GiveJobDialog';
 import { useBoard } from './useBoard';
 
+// Lower than this, as on a phone held sideways, a timeline would have no room for its rows.
+const LOWEST_TIMELINE = 520;
+
 const ScheduleScreen = () => {
-  const wide = useWide();
+  const { height } = useWindowDimensions();
+  const wide = useWide() && height >= LOWEST_TIMELINE;
   const board = useBoard(wide);
   const { selected, taker } = board;
   return (

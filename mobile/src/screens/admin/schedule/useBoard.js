@@ -64,7 +64,11 @@ export const useBoard = (wide) => {
   );
 
   const languagesOf = useCallback(
-    ({ languages }) => languages.map((code) => languageName(code, agency)).join(', '),
+    ({ languages }) =>
+      languages
+        .filter((code) => code !== agency.workingLanguage)
+        .map((code) => languageName(code, agency))
+        .join(', '),
     [agency],
   );
 

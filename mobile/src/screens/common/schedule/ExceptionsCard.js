@@ -1,5 +1,6 @@
 // Days off and other dated changes to the usual week.
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { comingExceptions, describeBlock } from '#domain/availability/blocks.js';
 import { localDate } from '#domain/time/calendar.js';
 import { formatDate, formatDay } from '#domain/time/format.js';
@@ -22,8 +23,8 @@ const Exception = ({ providerId, entry, today, onEdit }) => {
   const when = isRun ? `${format(entry.date)} – ${format(entry.lastDate)}` : format(entry.date);
   const what = isRun ? `${countOf(entry.ids.length, 'day')} off` : describeBlock(entry);
   return (
-    <Row gap="xs">
-      <Stack gap="xs" grow>
+    <Row wrap gap="xs">
+      <Stack gap="xs" style={styles.words}>
         <Text variant="strong">{when}</Text>
         <Text variant="small" muted tone={entry.kind === 'available' ? 'success' : undefined}>
           {entry.kind === 'available' ? `Available ${what.toLowerCase()}` : what}
@@ -87,5 +88,7 @@ const ExceptionsCard = ({ providerId, blocks }) => {
     </Card>
   );
 };
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });
 
 export default ExceptionsCard;
