@@ -8,8 +8,11 @@ export const MAX_PLAN_MINUTES = 5;
 /** Accepted jobs that one rescue may move. */
 export const MAX_RESCUE_MOVES = 4;
 
-const STEPS_PER_SEAT = 600_000;
+const STEPS_PER_SEAT = 400_000;
+// Past this many seats, each one needs more work as well.
+const SMALL_DAY_SEATS = 400;
 const MOST_STEPS = 2.5e9;
 
 /** Effort follows from size and never from the clock, so the same jobs give the same plan. */
-export const workFor = (seatCount) => Math.min(MOST_STEPS, STEPS_PER_SEAT * seatCount);
+export const workFor = (seats) =>
+  Math.min(MOST_STEPS, STEPS_PER_SEAT * seats * Math.max(1, seats / SMALL_DAY_SEATS));

@@ -19,26 +19,30 @@ const numbering = () => {
 
 /** For each provider, the seats that they may take in order of start, and the penalty for each. */
 const findCandidates = (seats, providers, report) => {
-  const lists = providers.map(() => ({ seats: [], penalties: [], weekMinutes: 0 }));
-  const inOrder = [...seats.keys()].sort((a, b) => byStart(seats[a].needs, seats[b].needs));
-  inOrder.forEach((seat, done) => {
-    const { needs } = seats[seat];
-    const judge = fitJudge(seats[seat]);
-    const takers = [];
-    providers.forEach((provider, index) => {
+  const inOrder = seats
+    .map((seat, number) => ({ number, needs: seat.needs, judge: fitJudge(seat) }))
+    .sort((a, b) => byStart(a.needs, b.needs));
+  const leastPenalty = new Float32Array(seats.length).fill(Infinity);
+
+  // Provider by provider: a large roster does not fit the processor's cache, and the seats do.
+  const lists = providers.map((provider, done) => {
+    const [own, penalties] = [[], []];
+    let weekMinutes = 0;
+    for (const { number, needs, judge } of inOrder) {
       const fit = isEligible(provider, needs) && judge(provider);
-      if (!fit || fit.obstacle) return;
-      takers.push({ list: lists[index], penalty: penaltyOf(fit, needs) });
-      lists[index].weekMinutes = fit.weekMinutes;
-    });
-    // A penalty that every candidate bears is no reason to leave the job open.
-    const least = takers.reduce((lowest, { penalty }) => Math.min(lowest, penalty), Infinity);
-    for (const { list, penalty } of takers) {
-      list.seats.push(seat);
-      list.penalties.push(penalty - least);
+      if (!fit || fit.obstacle) continue;
+      const penalty = penaltyOf(fit, needs);
+      own.push(number);
+      penalties.push(penalty);
+      leastPenalty[number] = Math.min(leastPenalty[number], penalty);
+      weekMinutes = fit.weekMinutes;
     }
-    report(done / seats.length);
+    report(done / providers.length);
+    return { seats: Int32Array.from(own), penalties: Float32Array.from(penalties), weekMinutes };
   });
+  // A penalty that every candidate bears is no reason to leave the job open.
+  for (const { seats: own, penalties } of lists)
+    own.forEach((number, index) => (penalties[index] -= leastPenalty[number]));
   return lists;
 };
 
@@ -57,13 +61,13 @@ export const toProblem = ({ jobs, weights, providers }, report = () => {}) => {
   const shiftsFor = (own, provider) =>
     shiftsOf(
       providers[provider],
-      own.seats.map((seat) => seats[seat].needs),
+      Array.from(own.seats, (seat) => seats[seat].needs),
     ).map(({ from, to, first, last }) => ({
       provider,
       from,
       to,
-      seats: Int32Array.from(own.seats.slice(first, last)),
-      penalties: Float32Array.from(own.penalties.slice(first, last)),
+      seats: own.seats.subarray(first, last),
+      penalties: own.penalties.subarray(first, last),
     }));
 
   return {

@@ -3,6 +3,7 @@
 import { NONE, SEVERAL } from './draft.js';
 
 const STEPS_PER_OPTION = 22;
+const STEPS_TO_COST = 60;
 
 export class ChainFinder {
   /** `choices` lists the options to try for each seat. */
@@ -49,6 +50,7 @@ export class ChainFinder {
         if (this.isOnChain(shifts[index], seat)) continue;
         if (blocker === NONE) {
           const cost = draft.costOf(option);
+          this.budget.spend(STEPS_TO_COST);
           if (cost >= lowestCost) continue;
           cheapest = option;
           lowestCost = cost;

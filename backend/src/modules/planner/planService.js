@@ -10,7 +10,7 @@ import { providerRows } from '../providers/providerQueries.js';
 import { allProviders, spanOf } from '../providers/roster.js';
 import { calendarsOf, periodOf } from '../schedule/calendarService.js';
 import { currentPlan, deletePlan, findPlan, replacePlan, updatePlan } from './planStore.js';
-import { planInThread } from './planThreads.js';
+import { planInThread, wakeThread } from './planThreads.js';
 import { loadProviders, loadSeats, openJobRows } from './seatQueries.js';
 
 const PROGRESS_EVERY_MS = 400;
@@ -43,11 +43,16 @@ const checkSize = async (ctx, request) => {
   }
 };
 
-const propose = async (ctx, request, thread) => {
+const loadWork = async (ctx, request) => {
   const period = periodOf(ctx, request);
   const jobs = await openJobRows(ctx, period).orderBy('id').limit(MAX_OPEN_SEATS).execute();
   const seats = await loadSeats(ctx, jobs);
   const providers = jobs.length ? await loadProviders(ctx, spanOf(jobs)) : [];
+  return { jobs, seats, providers };
+};
+
+const propose = async (ctx, request, thread) => {
+  const [{ jobs, seats, providers }] = await Promise.all([loadWork(ctx, request), wakeThread()]);
   const plan = await planInThread({ ...request, seats, providers, now: ctx.now }, thread);
   return { ...plan, jobs: jobs.map((job) => pick(job, JOB_FIELDS)) };
 };

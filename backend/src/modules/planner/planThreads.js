@@ -8,6 +8,21 @@ const MAX_THREADS = 2;
 const IDLE_MS = 10 * 60_000;
 
 let pool;
+const openPool = async () => {
+  const { Piscina } = await import('piscina');
+  return (pool ??= new Piscina({
+    filename: new URL('planWorker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: MAX_THREADS,
+    idleTimeout: IDLE_MS,
+  }));
+};
+
+/** Starts a thread if there is none, so that it loads its code while the jobs are being read. */
+export const wakeThread = async () => {
+  const { threads } = await openPool();
+  if (!threads.length) await pool.run(null, { name: 'wake' });
+};
 
 // Copying a large roster to another thread in one go would hold up every request.
 const inParcels = (records) =>
@@ -18,13 +33,6 @@ const inParcels = (records) =>
 
 /** `progress` is a Float32Array over shared memory. Aborting `signal` ends the thread at once. */
 export const planInThread = async ({ seats, providers, ...rest }, { progress, signal }) => {
-  const { Piscina } = await import('piscina');
-  pool ??= new Piscina({
-    filename: new URL('planWorker.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: MAX_THREADS,
-    idleTimeout: IDLE_MS,
-  });
   const parcels = { seats: await inParcels(seats), providers: await inParcels(providers) };
-  return pool.run({ ...rest, ...parcels, progress }, { signal });
+  return (await openPool()).run({ ...rest, ...parcels, progress }, { signal });
 };

@@ -4,6 +4,8 @@ import { makePlan } from '#domain/planner/makePlan.js';
 
 const unpack = (parcels) => parcels.flatMap((parcel) => deserialize(parcel));
 
+export const wake = () => {};
+
 export default ({ seats, providers, progress, ...rest }) =>
   makePlan(
     { ...rest, seats: unpack(seats), providers: unpack(providers) },

@@ -10,7 +10,7 @@ import { assignmentRows, findAssignment } from '../assignments/assignmentStore.j
 import { reassign } from '../offers/holdService.js';
 import { findCandidates } from '../offers/offerService.js';
 import { candidatesFor } from '../providers/roster.js';
-import { letOthersIn, loadSeats } from './seatQueries.js';
+import { letOthersIn, loadBareSeats, loadSeats } from './seatQueries.js';
 
 const isMovable = (job, now) => job.status === 'accepted' && !hasStarted(job, now);
 
@@ -48,7 +48,7 @@ export const applyRescue = async (ctx, id, { moves }) => {
   for (const { assignmentId, providerId, version } of moves.toReversed()) {
     const job = await findAssignment(ctx, assignmentId);
     const [provider] = await findCandidates(ctx, [providerId], [job]);
-    const [seat] = await loadSeats(ctx, [job]);
+    const [seat] = await loadBareSeats(ctx, [job]);
     const canMove = assignmentId === id ? isUnfilled(job) : isMovable(job, ctx.now);
     if (!canMove || job.version !== version || obstacleJudge(seat)(provider))
       throw plannerProblem('rescue_out_of_date');

@@ -1,13 +1,16 @@
 // Loads jobs and providers as the planner takes them.
 import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
 import { bookingOf, withBookings } from '#domain/planner/obstacles.js';
-import { groupBy } from '#domain/records.js';
+import { groupBy, pick } from '#domain/records.js';
 import { addHours, DAY_MS, rangeOf } from '#domain/time/instants.js';
 import { overlaps } from '#domain/time/ranges.js';
 import { inChunks, whereIn } from '../../db/rows.js';
 import { assignmentRows } from '../assignments/assignmentStore.js';
 import { loadContinuity, loadNeeds } from '../matching/matchQueries.js';
 import { candidatesFor } from '../providers/roster.js';
+
+// Fewer than PostgreSQL's pool has connections.
+const QUERIES_AT_ONCE = 6;
 
 /** SQLite answers at once, so a long run of queries would otherwise hold up every request. */
 export const letOthersIn = () => new Promise(setImmediate);
@@ -33,42 +36,43 @@ const loadRefusals = async ({ db }, ids) => {
   );
 };
 
-/** Assignments as the planner's seats, in the same order. */
-export const loadSeats = (ctx, jobs) => {
+const circleOf = ({ seriesId, consumerKey }) => `${seriesId}:${consumerKey}`;
+
+/** Jobs of one series and consumer share an answer, so it is asked for once. */
+const loadContinuities = async (ctx, jobs) => {
+  const distinct = [...new Map(jobs.map((job) => [circleOf(job), job]))];
   const continuities = new Map();
-  const continuityOf = async (job) => {
-    const key = `${job.seriesId}:${job.consumerKey}`;
-    if (!continuities.has(key)) {
-      continuities.set(key, await loadContinuity(ctx, job));
-      await letOthersIn();
-    }
-    return continuities.get(key);
-  };
-  return inChunks(jobs, async (chunk) => {
+  const load = async ([circle, job]) => continuities.set(circle, await loadContinuity(ctx, job));
+  for (let from = 0; from < distinct.length; from += QUERIES_AT_ONCE) {
+    await Promise.all(distinct.slice(from, from + QUERIES_AT_ONCE).map(load));
+    await letOthersIn();
+  }
+  return continuities;
+};
+
+/** Assignments as seats, in the same order, with all that can rule a provider out. */
+export const loadBareSeats = (ctx, jobs) =>
+  inChunks(jobs, async (chunk) => {
     await letOthersIn();
     const needs = await loadNeeds(ctx, chunk);
     const refusals = await loadRefusals(
       ctx,
       chunk.map(({ id }) => id),
     );
-    const seats = [];
-    for (const [index, job] of chunk.entries()) {
-      const { id, reference, teamId, seriesId, urgent } = job;
-      const refusedBy = new Set(refusals.get(id)?.map(({ providerId }) => providerId));
-      const continuity = await continuityOf(job);
-      seats.push({
-        id,
-        reference,
-        teamId,
-        seriesId,
-        urgent,
-        needs: needs[index],
-        continuity,
-        refusedBy,
-      });
-    }
-    return seats;
+    return chunk.map((job, index) => ({
+      ...pick(job, ['id', 'reference', 'teamId', 'seriesId', 'urgent']),
+      needs: needs[index],
+      refusedBy: new Set(refusals.get(job.id)?.map(({ providerId }) => providerId)),
+    }));
   });
+
+/** As `loadBareSeats`, with what is needed to choose between providers too. */
+export const loadSeats = async (ctx, jobs) => {
+  const continuities = await loadContinuities(ctx, jobs);
+  return (await loadBareSeats(ctx, jobs)).map((seat, index) => ({
+    ...seat,
+    continuity: continuities.get(circleOf(jobs[index])),
+  }));
 };
 
 /** Jobs on offer to one provider alone, as a sent plan's are, by that provider. */

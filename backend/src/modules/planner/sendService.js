@@ -10,10 +10,10 @@ import { assignmentRows } from '../assignments/assignmentStore.js';
 import { tellProviders, writeOffers } from '../offers/offerService.js';
 import { candidatesById, spanOf } from '../providers/roster.js';
 import { findPlan, updatePlan } from './planStore.js';
-import { letOthersIn, loadSeats } from './seatQueries.js';
+import { letOthersIn, loadBareSeats } from './seatQueries.js';
 
 // A transaction holds the whole agency, so a large plan goes out in several.
-const JOBS_PER_TRANSACTION = 15;
+const JOBS_PER_TRANSACTION = 12;
 
 /** What has changed since the proposal was made that rules it out, or null. */
 const whyStale = (proposed, { job, seat, provider }, now) => {
@@ -32,7 +32,7 @@ const sendTeams = async (ctx, teams) => {
     'id',
     proposed.map(({ id }) => id),
   );
-  const [jobsById, seats] = [indexBy(jobs, 'id'), indexBy(await loadSeats(ctx, jobs), 'id')];
+  const [jobsById, seats] = [indexBy(jobs, 'id'), indexBy(await loadBareSeats(ctx, jobs), 'id')];
   const providerIds = unique(proposed.map(({ providerId }) => providerId));
   const providers = indexBy(await candidatesById(ctx, providerIds, spanOf(jobs)), 'id');
   const presentOf = ({ id, providerId }) => ({
