@@ -1,7 +1,8 @@
 // An agency's credential types: the starting ones, under its own edits.
 import { nameKey } from '../fields.js';
 import { fieldProblem } from '../problems.js';
-import { indexBy } from '../records.js';
+import { indexBy, unique } from '../records.js';
+import { joinWords } from '../words.js';
 import { STARTING_TYPES } from './startingTypes.js';
 
 export const keysOf = ({ name, aliases }) => [name, ...aliases].map(nameKey);
@@ -17,28 +18,35 @@ const withHigherLevels = (type, types) => {
 /** Look-ups over a list of types. A name that is not among them stands for itself. */
 export const catalogueOver = (types) => {
   const byKey = new Map(types.flatMap((type) => keysOf(type).map((key) => [key, type])));
-  const accepted = new Map();
   const find = (name) => byKey.get(nameKey(name));
-  return {
-    types,
-    find,
-    nameOf: (name) => find(name)?.name ?? name,
-    /** Equal for two keys that name the same type. */
-    identityOf: (key) => byKey.get(key) ?? key,
-    /** `[key, type]` for each spelling of each type that meets a requirement for `name`. */
-    accepting: (name) => {
-      const type = find(name);
-      if (!type) return [[nameKey(name), {}]];
-      if (!accepted.has(type)) {
-        const levels = withHigherLevels(type, types);
-        accepted.set(
-          type,
-          levels.flatMap((level) => keysOf(level).map((key) => [key, level])),
-        );
-      }
-      return accepted.get(type);
-    },
+  const nameOf = (name) => find(name)?.name ?? name;
+
+  /** `[key, type]` for each spelling of each type that meets a requirement for `name`. */
+  const accepting = (name) => {
+    const type = find(name);
+    if (!type) return [[nameKey(name), {}]];
+    return withHigherLevels(type, types).flatMap((level) =>
+      keysOf(level).map((key) => [key, level]),
+    );
   };
+
+  // The agency's and a client's requirements are the same lists for thousands of jobs.
+  const resolved = new WeakMap();
+  /** A requirement's words and the types that it accepts. Those with the same `key` ask the same. */
+  const resolve = (requirement) => {
+    if (!resolved.has(requirement)) {
+      const names = unique(requirement.map(nameOf));
+      const accepted = new Map(names.flatMap(accepting));
+      const key = [...accepted.keys()].sort().join('\n');
+      resolved.set(requirement, { key, label: joinWords(names, 'or'), types: names, accepted });
+    }
+    return resolved.get(requirement);
+  };
+
+  /** Equal for two keys that name the same type. */
+  const identityOf = (key) => byKey.get(key) ?? key;
+
+  return { types, find, nameOf, accepting, resolve, identityOf };
 };
 
 const STARTING_CATALOGUE = catalogueOver(STARTING_TYPES);

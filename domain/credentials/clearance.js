@@ -3,7 +3,6 @@ import { languageName } from '../languages/languages.js';
 import { unique } from '../records.js';
 import { datesBetween, lastLocalDay, localDate } from '../time/calendar.js';
 import { formatDate } from '../time/format.js';
-import { joinWords } from '../words.js';
 import { catalogueOf } from './catalogue.js';
 import { STATE_NAMES } from './states.js';
 
@@ -21,11 +20,8 @@ export const needsFor = (requirements, agency, { days, languages = [], state = A
   );
   const needs = new Map();
   for (const item of requirements) {
-    const types = unique(item.map(catalogue.nameOf));
-    const accepted = new Map(types.flatMap(catalogue.accepting));
-    const key = [...accepted.keys()].sort().join('\n');
-    if (!needs.has(key))
-      needs.set(key, { label: joinWords(types, 'or'), types, accepted, occasions, agency });
+    const { key, label, types, accepted } = catalogue.resolve(item);
+    if (!needs.has(key)) needs.set(key, { label, types, accepted, occasions, agency });
   }
   return [...needs.values()];
 };

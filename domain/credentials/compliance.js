@@ -39,12 +39,15 @@ export const standingOf = (credentials, need) => {
 export const jobsWaitingOn = (provider, jobs) => {
   const isPending = ({ status }) => status === 'pending';
   const credentials = provider.credentials.map((credential) =>
-    isPending(credential) ? { ...credential, verifiedAt: true } : credential,
+    isPending(credential) ? Object.assign({}, credential, { verifiedAt: true }) : credential,
   );
-  const hopeful = { ...provider, credentials };
-  const waiting = new Map(credentials.filter(isPending).map(({ id }) => [id, new Set()]));
+  const hopeful = Object.assign({}, provider, { credentials });
+  const pending = credentials.filter(isPending);
+  const isAwaited = ({ accepted }) => pending.some(({ typeKey }) => accepted.has(typeKey));
+  const waiting = new Map(pending.map(({ id }) => [id, new Set()]));
   for (const job of jobs) {
-    if ((job.holderId && job.holderId !== provider.id) || !isEligible(hopeful, job.needs)) continue;
+    if (job.holderId && job.holderId !== provider.id) continue;
+    if (!job.needs.credentials.some(isAwaited) || !isEligible(hopeful, job.needs)) continue;
     for (const need of job.needs.credentials) {
       if (meetsNeed(provider.credentials, need)) continue;
       for (const { id } of coveringCredentials(credentials, need)) waiting.get(id)?.add(job);

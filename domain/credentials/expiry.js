@@ -26,8 +26,10 @@ export const expiringFrom = (today) => {
 };
 
 /** The latest notice that is due, as one of `NOTICE_DAYS`. Those missed before it are not sent. */
-export const noticeDue = (credential, today) =>
-  NOTICE_DAYS.find((days) => daysLeft(credential, today) <= days);
+export const noticeDue = (credential, today) => {
+  const left = daysLeft(credential, today);
+  return NOTICE_DAYS.find((days) => left <= days);
+};
 
 export const wasNoticed = ({ expiresOn, noticeFor, noticeDays }, days) =>
   noticeFor === expiresOn && noticeDays <= days;
@@ -65,14 +67,34 @@ export const expiryWords = ({ expiresOn, daysLeft: days }) => {
   return `${days ? `${countOf(days, 'day')} left` : 'Last day'}, until ${formatDate(expiresOn)}`;
 };
 
-// These may show on a locked phone, and a type can be a medical record, so they never name it.
-export const expiryNotice = (credential, today) => {
-  const until = formatDate(credential.expiresOn);
-  const days = daysLeft(credential, today);
-  return days < 0
-    ? { kind: 'credential-expired', message: `A credential has expired. Its last day was ${until}` }
-    : {
-        kind: 'credential-expiring',
-        message: `A credential expires ${days ? `in ${countOf(days, 'day')}` : 'today'}, on ${until}`,
-      };
+const expiredMessage = ({ expiresOn }, count) =>
+  count > 1
+    ? `${count} credentials have expired`
+    : `A credential has expired. Its last day was ${formatDate(expiresOn)}`;
+
+const expiringMessage = (first, count, today) => {
+  const days = daysLeft(first, today);
+  const when = `${days ? `in ${countOf(days, 'day')}` : 'today'}, on ${formatDate(first.expiresOn)}`;
+  return count > 1
+    ? `${count} credentials expire soon, the first ${when}`
+    : `A credential expires ${when}`;
+};
+
+/**
+ * One person's notices for a night: one of what has expired, and one of what soon will. They may
+ * show on a locked phone, and a type can be a medical record, so they never name it.
+ */
+export const expiryNotices = (credentials, today) => {
+  const soonestFirst = [...credentials].sort((a, b) => (a.expiresOn < b.expiresOn ? -1 : 1));
+  const lapsed = soonestFirst.filter((credential) => hasLapsed(credential, today));
+  return [
+    ['credential-expired', lapsed, expiredMessage],
+    ['credential-expiring', soonestFirst.slice(lapsed.length), expiringMessage],
+  ]
+    .filter(([, group]) => group.length)
+    .map(([kind, group, messageOf]) => ({
+      kind,
+      message: messageOf(group[0], group.length, today),
+      record: { kind: 'credential', id: group[0].id },
+    }));
 };

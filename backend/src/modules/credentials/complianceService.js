@@ -7,9 +7,9 @@ import { resolveLanguages } from '#domain/languages/languages.js';
 import { pick } from '#domain/records.js';
 import { sentenceCase } from '#domain/words.js';
 import { sliceOf } from '../../db/rows.js';
-import { assignmentRows } from '../assignments/assignmentStore.js';
 import { findClient } from '../clients/clientService.js';
 import { loadNeeds } from '../matching/matchQueries.js';
+import { upcomingJobs } from '../matching/recheckService.js';
 import { allProviders } from '../providers/roster.js';
 import { agencyToday, credentialRows } from './credentialStore.js';
 
@@ -62,10 +62,9 @@ export const complianceOn = async (ctx, { search, show, language, state, ...quer
 /** What the agency still needs of the caller: for every job today, and for each job that they hold. */
 export const outstandingNeeds = async (ctx) => {
   const held = await credentialRows(ctx).execute();
-  const jobs = await assignmentRows(ctx)
+  const jobs = await upcomingJobs(ctx)
     .where('providerId', '=', ctx.user.id)
     .where('status', 'in', BOOKED_STATUSES)
-    .where('end', '>', ctx.now)
     .where('atRiskReason', 'is not', null)
     .orderBy('start')
     .execute();

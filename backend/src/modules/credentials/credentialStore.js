@@ -11,6 +11,13 @@ export const agencyToday = ({ now, agency }) => localDate(now, agency.timeZone);
 export const keptCredentials = ({ db }) =>
   db.selectFrom('credentials').selectAll('credentials').where('deletedAt', 'is', null);
 
+/** As much of each as clearance reads. */
+export const clearanceRows = (ctx) =>
+  keptCredentials(ctx)
+    .clearSelect()
+    .select(['credentials.id', 'providerId', 'typeKey', 'language', 'state'])
+    .select(['status', 'verifiedAt', 'issuedOn', 'expiresOn']);
+
 /** The credentials that the caller may see. */
 export const credentialRows = (ctx) =>
   isAdmin(ctx)

@@ -77,7 +77,8 @@ export const expiringCredentials = async (ctx, { providerId, status } = {}) => {
   const catalogue = catalogueOf(ctx.agency);
   const isExpiring = expiringFrom(agencyToday(ctx));
   return (await allProviders(ctx))
-    .filter(({ id, active }) => active && (!providerId || id === providerId))
+    .filter(({ active, credentials }) => active && credentials.some(isExpiring))
+    .filter(({ id }) => !providerId || id === providerId)
     .filter(({ id }) => isAdmin(ctx) || id === ctx.user.id)
     .flatMap(({ credentials }) =>
       credentials.filter((each) => isExpiring(each) && !isRenewed(each, credentials, catalogue)),
@@ -102,11 +103,11 @@ export const listCredentials = async (ctx, query) => {
 
 export const summariseCredentials = async (ctx) => {
   const expiring = await expiringCredentials(ctx);
-  const awaitingReview = (await allProviders(ctx))
-    .flatMap(({ active, credentials }) => (active ? credentials : []))
-    .filter(({ status }) => status === 'pending');
+  let pending = 0;
+  for (const { active, credentials } of await allProviders(ctx))
+    for (const { status } of credentials) if (active && status === 'pending') pending += 1;
   return {
-    pending: awaitingReview.length,
+    pending,
     expiring: expiring.length,
     soonest: await presentFromRoster(ctx, expiring.slice(0, ALERTS_SHOWN)),
   };

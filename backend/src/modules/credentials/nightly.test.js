@@ -110,6 +110,15 @@ test('a verified renewal ends the reminders, unless it leaves a gap', async () =
   expect((await admin.get('/credentials?expiring=true')).items).toMatchObject([{ type: 'late' }]);
 });
 
+test("a night's reminders to one person come as one notice", async () => {
+  await verifiedCredential(admin, provider, JUNE);
+  await verifiedCredential(admin, provider, { type: 'medical', expiresOn: '2027-06-20' });
+  await sweepAt(at('06-10 00:00'));
+  expect(await notices()).toEqual([
+    '2 credentials expire soon, the first in 10 days, on 20 Jun 2027',
+  ]);
+});
+
 test('several runs at once send each notice once', async () => {
   await verifiedCredential(admin, provider, JUNE);
   await verifiedCredential(admin, provider, { type: 'medical', expiresOn: '2027-06-01' });

@@ -4,7 +4,7 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { catalogueOf } from '#domain/credentials/catalogue.js';
 import {
   EXPIRING_DAYS,
-  expiryNotice,
+  expiryNotices,
   hasLapsed,
   isRenewed,
   LIVE_STATUSES,
@@ -17,16 +17,14 @@ import { countOf } from '#domain/words.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import { notify } from '../notifications/notificationService.js';
 import { providerChanged } from '../providers/roster.js';
-import { agencyToday, keptCredentials } from './credentialStore.js';
+import { agencyToday, clearanceRows, keptCredentials } from './credentialStore.js';
 
-const PROVIDERS_PER_BATCH = 25;
+const PROVIDERS_PER_BATCH = 40;
 
 const heldBy = (ctx, providerIds) =>
-  keptCredentials(ctx)
-    .clearSelect()
+  clearanceRows(ctx)
     .innerJoin('users', 'users.id', 'providerId')
-    .select(['credentials.id', 'providerId', 'active', 'typeKey', 'language', 'state', 'status'])
-    .select(['verifiedAt', 'issuedOn', 'expiresOn', 'noticeFor', 'noticeDays'])
+    .select(['active', 'noticeFor', 'noticeDays'])
     .where('providerId', 'in', providerIds)
     .execute();
 
@@ -47,16 +45,13 @@ const sendNotices = async (ctx, live, held) => {
   const catalogue = catalogueOf(ctx.agency);
   const byProvider = groupBy(held, 'providerId');
   const due = live
-    .map((credential) => ({ ...credential, due: noticeDue(credential, today) }))
+    .map((credential) => Object.assign(credential, { due: noticeDue(credential, today) }))
     .filter((each) => each.active && each.due !== undefined && !wasNoticed(each, each.due))
     .filter((each) => !isRenewed(each, byProvider.get(each.providerId), catalogue));
   for (const [noticeDays, credentials] of groupBy(due, 'due'))
     await updateAll(ctx, credentials, ({ ref }) => ({ noticeDays, noticeFor: ref('expiresOn') }));
-  for (const credential of due) {
-    await notify(ctx, [credential.providerId], {
-      ...expiryNotice(credential, today),
-      record: { kind: 'credential', id: credential.id },
-    });
+  for (const [providerId, credentials] of groupBy(due, 'providerId')) {
+    for (const notice of expiryNotices(credentials, today)) await notify(ctx, [providerId], notice);
   }
   return due;
 };

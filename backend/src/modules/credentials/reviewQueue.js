@@ -4,16 +4,19 @@ import { BOOKED_STATUSES, isBooked, UNFILLED_STATUSES } from '#domain/assignment
 import { inReviewOrder, jobsWaitingOn } from '#domain/credentials/compliance.js';
 import { indexBy } from '#domain/records.js';
 import { sliceOf } from '../../db/rows.js';
-import { assignmentRows } from '../assignments/assignmentStore.js';
 import { loadNeeds } from '../matching/matchQueries.js';
+import { upcomingJobs } from '../matching/recheckService.js';
 import { allProviders } from '../providers/roster.js';
 import { presentFromRoster } from './credentialViews.js';
 
 const JOBS_AHEAD = 500;
 const PROVIDERS_PER_TURN = 200;
 
-const upcomingJobs = async (ctx) => {
-  const ahead = assignmentRows(ctx).where('end', '>', ctx.now).orderBy('start').limit(JOBS_AHEAD);
+const jobsInNeed = async (ctx) => {
+  const ahead = upcomingJobs(ctx)
+    .select(['status', 'providerId'])
+    .orderBy('start')
+    .limit(JOBS_AHEAD);
   const jobs = [
     ...(await ahead
       .where('status', 'in', BOOKED_STATUSES)
@@ -35,7 +38,7 @@ export const reviewQueue = async (ctx, query) => {
     ({ active, credentials }) => active && credentials.some(({ status }) => status === 'pending'),
   );
   const jobs = providers.length
-    ? (await upcomingJobs(ctx)).filter(({ needs }) => needs.credentials.length)
+    ? (await jobsInNeed(ctx)).filter(({ needs }) => needs.credentials.length)
     : [];
   const queue = [];
   for (const [index, provider] of providers.entries()) {

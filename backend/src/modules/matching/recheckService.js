@@ -1,12 +1,13 @@
 // Judges booked jobs and pending offers again after something that eligibility depends on has changed.
+import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
 import { BOOKED_STATUSES } from '#domain/assignments/states.js';
 import {
-  isOverlap,
   joinObjections,
   objectionsTo,
   withoutPrivateObjections,
 } from '#domain/matching/eligibility.js';
 import { groupBy, indexBy, unique } from '#domain/records.js';
+import { addHours } from '#domain/time/instants.js';
 import { whereIn } from '../../db/rows.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import {
@@ -14,34 +15,68 @@ import {
   changeAssignment,
   findAssignment,
 } from '../assignments/assignmentStore.js';
+import { clearanceRows } from '../credentials/credentialStore.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { endOffer } from '../offers/offerStore.js';
-import { candidatesById, spanOf } from '../providers/roster.js';
+import { providerRows } from '../providers/providerQueries.js';
 import { loadNeeds } from './matchQueries.js';
+
+const JUDGED_COLUMNS = [
+  'id',
+  'reference',
+  'start',
+  'end',
+  'serviceType',
+  'languages',
+  'mode',
+  'lat',
+  'lng',
+  'state',
+  'clientId',
+  'consumerKey',
+  'requiredCredentials',
+  'requiredCredentialType',
+].map((name) => `assignments.${name}`);
+
+/** Jobs that have not ended, with as much of each as `loadNeeds` reads. The bound on `start` keeps to an index. */
+export const upcomingJobs = (ctx) =>
+  assignmentRows(ctx)
+    .clearSelect()
+    .select(JUDGED_COLUMNS)
+    .where('start', '>', addHours(ctx.now, -24 * MAX_JOB_DAYS))
+    .where('end', '>', ctx.now);
 
 const inScope = (query, providerColumn, { providerIds, assignmentIds, clientId, consumerKey }) => {
   const narrowed = query
     .$if(Boolean(clientId), (rows) => rows.where('clientId', '=', clientId))
-    .$if(Boolean(consumerKey), (rows) => rows.where('consumerKey', '=', consumerKey))
-    .orderBy('start');
+    .$if(Boolean(consumerKey), (rows) => rows.where('consumerKey', '=', consumerKey));
   if (providerIds) return whereIn(narrowed, providerColumn, providerIds);
   return assignmentIds ? whereIn(narrowed, 'assignments.id', assignmentIds) : narrowed.execute();
 };
 
-/** Each row with the objections to its `candidateId`. Overlaps are refused when they are made, so they are left out. */
+/** Providers without their bookings: overlaps are refused when they are made, so they are not judged here. */
+const unbookedProviders = async (ctx, ids) => {
+  const credentials = groupBy(await whereIn(clearanceRows(ctx), 'providerId', ids), 'providerId');
+  const providers = await whereIn(providerRows(ctx), 'users.id', ids);
+  for (const provider of providers)
+    Object.assign(provider, { credentials: credentials.get(provider.id) ?? [], bookings: [] });
+  return indexBy(providers, 'id');
+};
+
+/** Each row with the objections to its `candidateId`, soonest first. */
 const judge = async (ctx, rows) => {
   if (!rows.length) return [];
-  const providers = indexBy(
-    await candidatesById(ctx, unique(rows.map(({ candidateId }) => candidateId)), spanOf(rows)),
-    'id',
+  const providers = await unbookedProviders(
+    ctx,
+    unique(rows.map(({ candidateId }) => candidateId)),
   );
   const needs = await loadNeeds(ctx, rows);
-  return rows.map((row, index) => ({
-    row,
-    objections: objectionsTo(providers.get(row.candidateId), needs[index]).filter(
-      (line) => !isOverlap(line),
-    ),
-  }));
+  return rows
+    .map((row, index) => ({
+      row,
+      objections: objectionsTo(providers.get(row.candidateId), needs[index]),
+    }))
+    .sort((a, b) => (a.row.start < b.row.start ? -1 : 1));
 };
 
 const tellOfFlips = async (ctx, changes, field, audienceOf) => {
@@ -62,17 +97,14 @@ const tellOfFlips = async (ctx, changes, field, audienceOf) => {
 };
 
 const flagBookedJobs = async (ctx, scope) => {
-  const booked = assignmentRows(ctx)
-    .select('providerId as candidateId')
-    .where('status', 'in', BOOKED_STATUSES)
-    .where('end', '>', ctx.now);
+  const booked = upcomingJobs(ctx)
+    .select(['atRiskReason', 'providerId as candidateId'])
+    .where('status', 'in', BOOKED_STATUSES);
   const changes = [];
-  for (const { row: before, objections } of await judge(
-    ctx,
-    await inScope(booked, 'providerId', scope),
-  )) {
+  for (const { row, objections } of await judge(ctx, await inScope(booked, 'providerId', scope))) {
     const atRiskReason = joinObjections(objections) || null;
-    if (atRiskReason === before.atRiskReason) continue;
+    if (atRiskReason === row.atRiskReason) continue;
+    const before = await findAssignment(ctx, row.id);
     const flags = {
       atRiskReason,
       atRiskProviderReason: joinObjections(withoutPrivateObjections(objections)) || null,
@@ -89,7 +121,7 @@ const flagBookedJobs = async (ctx, scope) => {
 };
 
 const withdrawIneligibleOffers = async (ctx, scope) => {
-  const offered = assignmentRows(ctx)
+  const offered = upcomingJobs(ctx)
     .innerJoin('offers', 'offers.assignmentId', 'assignments.id')
     .select(['offers.id as offerId', 'offers.providerId as candidateId'])
     .where('offers.status', '=', 'pending');
