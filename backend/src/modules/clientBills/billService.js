@@ -74,15 +74,16 @@ export const createBill = async (ctx, { leaveOutIds, expectedTotal, reference, .
     })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await bulkInsert(
-    ctx.db,
-    'clientBillLines',
-    lines.map((line, position) => ({ ...line, clientBillId: bill.id, position })),
-  );
+  // In this order the lines' foreign keys find their jobs already locked.
   await markJobs(
     ctx,
     jobs.map(({ id }) => id),
     { clientBillId: bill.id },
+  );
+  await bulkInsert(
+    ctx.db,
+    'clientBillLines',
+    lines.map((line, position) => ({ ...line, clientBillId: bill.id, position })),
   );
   ctx.announce('clientBill', bill.id);
   return presentBill(bill, lines);
