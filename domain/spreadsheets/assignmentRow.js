@@ -1,8 +1,6 @@
 // A row as the assignment editor would have sent it, checked by the editor's schema.
 import { assignmentSchema } from '../assignments/schemas.js';
 import { nameKey } from '../fields.js';
-import { resolveLanguagePair } from '../languages/languages.js';
-import { readAmount } from './amounts.js';
 import { readDate, readJobTimes } from './jobTimes.js';
 import { joinAddress, readCells } from './rowReading.js';
 import {
@@ -17,7 +15,7 @@ import {
 } from './wordings.js';
 
 const asTyped = (cell) => cell;
-const rate = (cell, sheet) => readAmount(cell, sheet.decimals);
+const rate = (cell, sheet) => sheet.readAmount(cell);
 const degrees = (cell) => cell.replace(',', '.');
 
 const READERS = {
@@ -68,7 +66,7 @@ export const readAssignment = (cells, sheet, row) => {
   useClientRates(input, cells, sheet, row);
 
   row.check(assignmentSchema, input);
-  row.attempt('languagePair', () => resolveLanguagePair(input.languagePair, sheet.agency));
+  row.attempt('languagePair', () => sheet.checkLanguages(input.languagePair));
   if (isCompleted(cells.status ?? '')) row.notes.push('Comes in as open, though marked as done');
   else if (booked)
     row.notes.push(`Comes in as open; ${cells.providerName} is in its private notes`);

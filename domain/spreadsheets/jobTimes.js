@@ -3,15 +3,7 @@ import moment from 'moment-timezone';
 import { addDays, localInstant, localTime, SKIPPED_TIME_MESSAGE } from '../time/calendar.js';
 import { formatDuration } from '../time/format.js';
 import { addHours, addMinutes, minutesBetween, toMs } from '../time/instants.js';
-import {
-  asClockText,
-  DAY_MINUTES,
-  NOON,
-  notATime,
-  readLength,
-  splitClock,
-  splitRange,
-} from './clockTimes.js';
+import { asClockText, DAY_MINUTES, NOON, notATime, readLength, splitRange } from './clockTimes.js';
 import { notADate, settleDate } from './dates.js';
 import { Unreadable } from './problems.js';
 
@@ -30,7 +22,7 @@ const dateIn = (cell, sheet) => {
 const sideOf = (cell, dateCell, sheet) => {
   const beside = dateCell ? dateIn(dateCell, sheet) : {};
   // A column that is there but empty means a missing time, not the date's midnight.
-  if (!cell) return { cell: dateCell, ...beside, ...(cell === '' && { time: undefined }) };
+  if (!cell) return { cell: dateCell, date: beside.date, time: cell ?? beside.time };
   if (!sheet.splitDate(cell)) return { cell, date: beside.date, time: cell };
   const own = dateIn(cell, sheet);
   if (beside.date && beside.date !== own.date)
@@ -38,11 +30,11 @@ const sideOf = (cell, dateCell, sheet) => {
   return { cell, ...own };
 };
 
-const withClock = (side) => {
+const withClock = (side, sheet) => {
   if (!side.time) throw new Unreadable(side.cell, 'has no time of day');
-  const clock = splitClock(side.time);
+  const clock = sheet.splitClock(side.time);
   if (!clock) throw notATime(side.cell);
-  return { ...side, ...clock };
+  return Object.assign(side, clock);
 };
 
 const startOf = (cells, sheet) => {
@@ -50,7 +42,7 @@ const startOf = (cells, sheet) => {
   if (!side.cell) return null;
   const hasOwnEnd = cells.end || /\dT\d/i.test(side.cell);
   const range = !hasOwnEnd && side.time && splitRange(side.time);
-  const start = range ? { ...side, ...range[0], rangeEnd: range[1] } : withClock(side);
+  const start = range ? { ...side, ...range[0], rangeEnd: range[1] } : withClock(side, sheet);
   if (!start.date) throw new Unreadable(side.cell, 'has no date beside it');
   return start;
 };
@@ -58,7 +50,7 @@ const startOf = (cells, sheet) => {
 const endOf = (cells, sheet, start) => {
   const side = sideOf(cells.end, cells.endDate, sheet);
   if (!cells.end && start?.rangeEnd) return { ...side, cell: start.cell, ...start.rangeEnd };
-  return cells.end || side.time ? withClock(side) : null;
+  return cells.end || side.time ? withClock(side, sheet) : null;
 };
 
 /** In "1 to 3 pm", the one "pm" is for both. */
@@ -122,8 +114,10 @@ export const readJobTimes = (cells, sheet, row) => {
 
   const start = row.attempt('start', () => instantOf(from, timeZone));
   const end = row.attempt('end', () => {
-    if (to) return instantOf({ ...to, date: to.date ?? endDateFor(from, to, row) }, timeZone);
-    return start && (cells.duration || cells.minutes) ? addMinutes(start, lengthOf(cells)) : null;
+    if (!to)
+      return start && (cells.duration || cells.minutes) && addMinutes(start, lengthOf(cells));
+    to.date ??= endDateFor(from, to, row);
+    return instantOf(to, timeZone);
   });
   const length = start && end && minutesBetween(start, end);
   if (length > LONGEST_USUAL_MINUTES) row.notes.push(`Lasts ${formatDuration(length)}`);

@@ -1,7 +1,6 @@
 // A roster row as a profile for a personal invite, checked by the profile's own schema.
 import { email, providerEditSchema, providerProfileSchema } from '../accounts/schemas.js';
 import { languageName, resolveLanguagePair } from '../languages/languages.js';
-import { readAmount } from './amounts.js';
 import { joinAddress, readCells } from './rowReading.js';
 import { isInactive, readServices, readStaff } from './wordings.js';
 
@@ -15,7 +14,7 @@ const READERS = {
   serviceTypes: readServices,
   languages: (cell, { agency }) =>
     resolveLanguagePair(cell, agency, 'languages').map((code) => languageName(code, agency)),
-  payRate: (cell, sheet) => readAmount(cell, sheet.decimals),
+  payRate: (cell, sheet) => sheet.readAmount(cell),
   travelRadiusKm: (cell) => cell.replace(/ ?km$/i, ''),
   isStaff: readStaff,
   rating: (cell) => cell,

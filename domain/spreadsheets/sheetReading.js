@@ -1,9 +1,11 @@
 // What must be known of a whole table before any one row can be read.
+import { resolveLanguagePair } from '../languages/languages.js';
 import { fieldProblem } from '../problems.js';
 import { groupBy, unique } from '../records.js';
 import { joinWords } from '../words.js';
-import { currencySignOf, decimalMarkOf } from './amounts.js';
+import { currencySignOf, decimalMarkOf, readAmount } from './amounts.js';
 import { readAssignment } from './assignmentRow.js';
+import { splitClock } from './clockTimes.js';
 import { labelOf } from './columns.js';
 import { dateOrderOf, looksHalfConverted, splitDate } from './dates.js';
 import { layoutOf, unmetNeeds } from './layout.js';
@@ -21,6 +23,7 @@ const LONGEST_VALUE = 80;
 const HALF_CONVERTED =
   'Dates up to the 12th are date cells, and later ones are text. The spreadsheet may have swapped day and month in the first kind, so check them.';
 
+// A column repeats its values, and working one out costs far more than looking it up.
 const remembering = (compute) => {
   const known = new Map();
   return (key) => {
@@ -90,6 +93,7 @@ export const openSheet = (kind, table, options, agency) => {
     .filter(({ date }) => date);
   const { order, question } = dateOrderOf(dated);
   const amounts = [...distinctCells(body, mapped, AMOUNT_FIELDS).keys()];
+  const decimals = decimalMarkOf(amounts, table.usualDecimalMark);
   const given = [...mapped.map(({ field }) => field), ...Object.keys(options.fill)];
 
   return {
@@ -99,9 +103,11 @@ export const openSheet = (kind, table, options, agency) => {
     mapped,
     fill: options.fill,
     splitDate: split,
+    splitClock: remembering(splitClock),
+    readAmount: remembering((cell) => readAmount(cell, decimals)),
+    checkLanguages: remembering((pair) => resolveLanguagePair(pair, agency)),
     dateOrder: options.dateOrder ?? order,
     dateQuestion: question,
-    decimals: decimalMarkOf(amounts, table.usualDecimalMark),
     missing: unmetNeeds(kind, given).map(([field]) => field),
     notices: [
       ...languageNotices(kind, given),

@@ -37,8 +37,8 @@ const sameBookings = async (ctx, rows) => {
  * Returns a function that checks a batch of one file's rows and gives what to save of them.
  * Identical rows are seats of one job, so the nth is a duplicate only when there are n already.
  */
-export const checker = (ctx) => {
-  const placeOf = placeFinder('address', (values) => locateJob(ctx, values));
+export const checker = (ctx, places) => {
+  const placeOf = placeFinder('address', places, (values) => locateJob(ctx, values));
   const linesByIdentity = new Map();
 
   const entryOf = (row, place) => {

@@ -3,10 +3,9 @@ import { refuseRow } from '#domain/spreadsheets/rowReading.js';
 
 /**
  * Returns a function that gives a row's place through `locate(values)`, or gives the row a problem on
- * `field`. Each different address is looked up once.
+ * `field`. `known` keeps the answers, so that each different address is looked up once.
  */
-export const placeFinder = (field, locate) => {
-  const known = new Map();
+export const placeFinder = (field, known, locate) => {
   const orRefusal = (error) => (error instanceof Problem ? error : Promise.reject(error));
   return async (row) => {
     const { values, outcome, problems } = row;

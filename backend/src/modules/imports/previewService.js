@@ -20,16 +20,14 @@ export const checkFile = async (ctx, kind, bytes, options) => {
   const clients = await clientRows(ctx)
     .clearSelect()
     .select(['nameKey', 'billRate', 'payRate'])
+    .where((where) =>
+      where.or([where('billRate', 'is not', null), where('payRate', 'is not', null)]),
+    )
+    .orderBy('nameKey')
     .execute();
-  const { rows, ...reading } = await readFile({
-    kind,
-    bytes,
-    options,
-    agency: ctx.agency,
-    clients,
-  });
+  const { rows, places, ...reading } = await readFile(ctx, bytes, { kind, options, clients });
 
-  const check = IMPORT_KINDS[kind].checker(ctx);
+  const check = IMPORT_KINDS[kind].checker(ctx, places);
   const batches = [];
   await inBatches(rows, async (batch, done) => {
     reportProgress(ctx, 'checking', done, rows.length);

@@ -38,7 +38,7 @@ const withoutSpaceAroundQuotes = (text, delimiter) =>
     '$1$2',
   );
 
-export const readDelimited = (kind, bytes) => {
+export const readTable = (kind, bytes) => {
   const whole = textOf(bytes);
   const text = whole.replace(DELIMITER_HINT, '');
   const delimiter = delimiterOf(kind, text);

@@ -66,7 +66,7 @@ const bestSheet = async (kind, parts, sheets) => {
   return best;
 };
 
-export const readWorkbook = async (kind, bytes, wanted) => {
+export const readTable = async (kind, bytes, wanted) => {
   try {
     const parts = await unpack(bytes);
     const sheets = visibleSheets(parts);

@@ -1,9 +1,7 @@
 // Runs on a thread of its own: from a file's bytes to rows that the editor's schemas have checked.
-import { fileTypeFromBuffer } from 'file-type';
 import { nameKey } from '#domain/fields.js';
 import { Problem } from '#domain/problems.js';
 import { indexBy, pick } from '#domain/records.js';
-import { sheetProblem } from '#domain/spreadsheets/problems.js';
 
 const ROWS_PER_PIECE = 500;
 const SHOWN = [
@@ -15,22 +13,13 @@ const SHOWN = [
   'dateQuestion',
   'notices',
 ];
-const ZIP_SIGNATURE = 'PK\x03\x04';
 
-// Each reader loads when first needed, so that a file past a limit is refused without delay.
-const readTable = async (kind, bytes, options) => {
-  if (!bytes.length) throw sheetProblem('no_rows');
-  if (bytes.toString('latin1', 0, 4) === ZIP_SIGNATURE)
-    return (await import('./readWorkbook.js')).readWorkbook(kind, bytes, options.sheet);
-  const type = await fileTypeFromBuffer(bytes);
-  if (type?.ext === 'cfb') throw sheetProblem('old_or_locked_workbook');
-  if (['pdf', 'xml', 'rtf', 'png', 'jpg', 'gz'].includes(type?.ext))
-    throw sheetProblem('not_a_spreadsheet');
-  return (await import('./readDelimited.js')).readDelimited(kind, bytes);
-};
-
-const understand = async ({ kind, bytes, options, agency, clients }) => {
-  const table = await readTable(kind, Buffer.from(bytes), options);
+// Each part loads when first needed, so that a file past a limit is refused without delay.
+const understand = async ({ kind, format, bytes, options, agency, clients }) => {
+  const { readTable } = await import(
+    format === 'text' ? './readDelimited.js' : './readWorkbook.js'
+  );
+  const table = await readTable(kind, Buffer.from(bytes), options.sheet);
   const { openSheet, readRows } = await import('#domain/spreadsheets/sheetReading.js');
   const clientsByKey = indexBy(clients, 'nameKey');
   const sheet = {

@@ -29,8 +29,8 @@ const reasonsAgainst = async (ctx, emails) => {
 };
 
 /** Returns a function that checks a batch of one file's rows and gives what to save of them. */
-export const checker = (ctx) => {
-  const homeOf = placeFinder('homeAddress', (values) => locateHome(ctx, values));
+export const checker = (ctx, places) => {
+  const homeOf = placeFinder('homeAddress', places, (values) => locateHome(ctx, values));
   const firstRows = new Map();
 
   const checkRepeat = (row) => {
