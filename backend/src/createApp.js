@@ -17,6 +17,22 @@ const requestLog = (logger) =>
     },
   });
 
+const firstPartOf = (path) => path.split('/', 2)[1];
+
+// Express tries routes one by one, so each request is shown only those that start as it does.
+const apiRoutes = (runtime) => {
+  const routers = new Map();
+  for (const route of runtime.features.flatMap(({ routes = [] }) => routes)) {
+    const part = firstPartOf(route.path);
+    if (!routers.has(part)) routers.set(part, express.Router());
+    mountRoute(routers.get(part), runtime, route);
+  }
+  return (request, response, next) => {
+    const router = routers.get(firstPartOf(request.path));
+    return router ? router(request, response, next) : next();
+  };
+};
+
 export const createApp = (runtime) => {
   const app = express();
   app.set('trust proxy', runtime.settings.trustProxy);
@@ -28,8 +44,7 @@ export const createApp = (runtime) => {
 
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use('/app', webApp());
-  for (const route of runtime.features.flatMap(({ routes = [] }) => routes))
-    mountRoute(app, runtime, route);
+  app.use(apiRoutes(runtime));
 
   app.use((_request, _response, next) =>
     next(problem('not_found', { message: 'There is no such call.' })),

@@ -1,4 +1,5 @@
 import { networkInterfaces } from 'node:os';
+import { keepHeapSmall } from '../runtime/keepHeapSmall.js';
 import { openRuntime } from '../runtime/openRuntime.js';
 import { startServer } from '../startServer.js';
 
@@ -14,6 +15,7 @@ const phoneHint = ({ listensOnLoopback }, port) => {
 /** Serves until the process is told to stop, then finishes the requests in hand. */
 export const serveUntilStopped = async (runtime, onStopped) => {
   const { settings } = runtime;
+  keepHeapSmall();
   const { port, stop } = await startServer(runtime);
   console.log(`Interpreter Scheduling is at http://localhost:${port}/app/`);
   console.log(phoneHint(settings, port));

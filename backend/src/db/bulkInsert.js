@@ -1,5 +1,5 @@
 import { CompiledQuery } from 'kysely';
-import { isPostgres } from './dialect.js';
+import { placeholder } from './dialect.js';
 import { encodeJson } from './parameters.js';
 import { inChunks } from './rows.js';
 
@@ -11,9 +11,8 @@ const quoted = (name) => `"${name.replaceAll('"', '""')}"`;
 export const bulkInsert = async (db, table, rows) => {
   if (!rows.length) return;
   const columns = Object.keys(rows[0]);
-  const placeholder = isPostgres(db) ? (position) => `$${position}` : () => '?';
   const tuple = (_row, index) =>
-    `(${columns.map((_name, offset) => placeholder(index * columns.length + offset + 1))})`;
+    `(${columns.map((_name, offset) => placeholder(db, index * columns.length + offset + 1))})`;
   const insert = (chunk) => {
     const parameters = [];
     for (const row of chunk) for (const name of columns) parameters.push(encodeJson(row[name]));

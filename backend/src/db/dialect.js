@@ -8,6 +8,9 @@ export const isPostgres = (db) => db.getExecutor().adapter instanceof PostgresAd
 /** Holds the selected rows until the transaction ends. SQLite's one writer already holds them all. */
 export const locked = (db, query) => (isPostgres(db) ? query.forNoKeyUpdate() : query);
 
+/** For SQL that skips the query builder. Positions start at 1. */
+export const placeholder = (db, position) => (isPostgres(db) ? `$${position}` : '?');
+
 export const isDeadlock = (error) => error.code === DEADLOCK;
 
 export const isFull = ({ code }) => ['SQLITE_FULL', '53100'].includes(code);

@@ -1,31 +1,53 @@
 // SQLite, made to take and return booleans and JSON as PostgreSQL does.
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  SqliteQueryCompiler,
+} from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { encodeJson } from './parameters.js';
 
 const KEPT_JOURNAL_BYTES = 64 * 2 ** 20;
-const DECODERS = { boolean: Boolean, jsonb: JSON.parse };
+const CACHED_SQL_CHARACTERS = 500_000;
+const DECODERS = { boolean: 'Boolean', jsonb: 'JSON.parse' };
 
 const encode = (value) => (typeof value === 'boolean' ? Number(value) : encodeJson(value));
 
+// One object literal makes a wide row nearly three times as fast as the driver does. The code is
+// made from our own column names alone, never from data.
+const rowMaker = (columns) => {
+  const fields = columns.map(({ name, type }, index) => {
+    const value = `values[${index}]`;
+    const decoded = DECODERS[type]
+      ? `${value} === null ? null : ${DECODERS[type]}(${value})`
+      : value;
+    return `${JSON.stringify(name)}: ${decoded}`;
+  });
+  return new Function('values', `return { ${fields} };`);
+};
+
 const prepareTyped = (database, sql) => {
   const statement = database.prepare(sql);
-  const decoded = (statement.reader ? statement.columns() : []).filter(
-    ({ type }) => DECODERS[type],
-  );
-  const decode = (row) => {
-    for (const { name, type } of decoded)
-      if (row[name] !== null) row[name] = DECODERS[type](row[name]);
-    return row;
-  };
+  const toRow = statement.reader && rowMaker(statement.raw().columns());
   return {
     reader: statement.reader,
-    all: (parameters) => statement.all(parameters.map(encode)).map(decode),
+    all: (parameters) => statement.all(parameters.map(encode)).map(toRow),
     run: (parameters) => statement.run(parameters.map(encode)),
   };
 };
+
+// SQLite plans a statement again each time that its limit is bound.
+class PlainLimitCompiler extends SqliteQueryCompiler {
+  visitLimit(node) {
+    if (Number.isInteger(node.limit.value)) this.append(`limit ${node.limit.value}`);
+    else super.visitLimit(node);
+  }
+}
 
 class LockingDriver extends SqliteDriver {
   constructor(config, file) {
@@ -66,7 +88,7 @@ export const openSqlite = (path) => {
   file.pragma('foreign_keys = ON');
 
   const statements = new LRUCache({
-    maxSize: 2_000_000,
+    maxSize: CACHED_SQL_CHARACTERS,
     sizeCalculation: (_, sql) => sql.length,
     memoMethod: (sql) => prepareTyped(file, sql),
   });
@@ -75,6 +97,7 @@ export const openSqlite = (path) => {
   };
   const dialect = Object.assign(new SqliteDialect(config), {
     createDriver: () => new LockingDriver(config, file),
+    createQueryCompiler: () => new PlainLimitCompiler(),
     createAdapter: () => new TransactionalAdapter(),
   });
   return new Kysely({ dialect });

@@ -1,7 +1,9 @@
 // Turns a token into the caller, for requests and sockets alike.
 import { createHash } from 'node:crypto';
+import { CompiledQuery } from 'kysely';
 import { accountProblem } from '#domain/accounts/problems.js';
 import { problem } from '#domain/problems.js';
+import { placeholder } from '../db/dialect.js';
 
 export const PUBLIC = 'public';
 /** Anyone signed in, with or without an agency. */
@@ -12,24 +14,21 @@ export const MEMBERS = ['admin', 'provider'];
 
 export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
 
-const rowById = (db, table, id) =>
-  db.selectFrom(table).selectAll().where('id', '=', id).executeTakeFirst();
+// Every request makes these three reads, so they skip the query builder.
+const rowBy = async (db, table, column, value) => {
+  const text = `select * from "${table}" where "${column}" = ${placeholder(db, 1)}`;
+  return (await db.executeQuery(CompiledQuery.raw(text, [value]))).rows[0];
+};
 
 export const identify = async ({ db, clock }, token) => {
   const session =
-    typeof token === 'string' &&
-    (await db
-      .selectFrom('sessions')
-      .selectAll()
-      .where('tokenHash', '=', digest(token))
-      .where('expiresAt', '>', clock.now())
-      .executeTakeFirst());
-  if (!session) throw problem('unauthenticated');
+    typeof token === 'string' && (await rowBy(db, 'sessions', 'tokenHash', digest(token)));
+  if (!session || session.expiresAt <= clock.now()) throw problem('unauthenticated');
   if (!session.userId) return { session };
 
-  const user = await rowById(db, 'users', session.userId);
+  const user = await rowBy(db, 'users', 'id', session.userId);
   if (!user.active) throw accountProblem('account_deactivated');
-  return { session, user, agency: await rowById(db, 'agencies', user.agencyId) };
+  return { session, user, agency: await rowBy(db, 'agencies', 'id', user.agencyId) };
 };
 
 export const authorise = async (runtime, access, token) => {

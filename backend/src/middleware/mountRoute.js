@@ -34,11 +34,11 @@ const checkDeclaration = ({ method, path, summary, access, body, upload }) => {
   }
 };
 
-export const mountRoute = (app, runtime, route) => {
+export const mountRoute = (router, runtime, route) => {
   checkDeclaration(route);
   const readBody = bodyReader(route);
 
-  app[route.method](route.path, async (request, response) => {
+  router[route.method](route.path, async (request, response) => {
     const token = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
     const caller = await admit(runtime, route.access, token, request.ip);
     if (!Object.values(request.params).every((part) => pathPart.safeParse(part).success))
