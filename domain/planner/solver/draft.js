@@ -151,6 +151,11 @@ export class Draft {
     return this.emptySeats[job] === 0;
   }
 
+  /** Whether all that can be filled is, at no cost, so that there is nothing left to search for. */
+  isPerfect() {
+    return this.cost === 0 && this.model.fillable.every((can, job) => !can || this.isFilled(job));
+  }
+
   /** Takes back every change made since the journal had this length. */
   undoTo(length) {
     const { journal } = this;

@@ -123,12 +123,15 @@ class Rebuilder {
 
 /** Improves `draft` until the share `until` of the budget is spent. */
 export const improve = (draft, choices, { budget, random, until }) => {
+  if (budget.used >= 1 || draft.isPerfect()) return;
   const rebuilder = new Rebuilder(draft, choices, { budget, random });
-  if (!rebuilder.fillable.length) return;
   const progress = budget.phase(until);
   fillOpenJobs(rebuilder.chains, LONG_CHAIN);
   for (let moves = 0; progress() < 1; moves += 1) {
-    if (moves % MOVES_BETWEEN_SURVEYS === 0) rebuilder.surveyOpenJobs();
+    if (moves % MOVES_BETWEEN_SURVEYS === 0) {
+      if (draft.isPerfect()) return;
+      rebuilder.surveyOpenJobs();
+    }
     rebuilder.move(FIRST_TEMPERATURE * (LAST_TEMPERATURE / FIRST_TEMPERATURE) ** progress());
     budget.spend(STEPS_PER_MOVE);
   }

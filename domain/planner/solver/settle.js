@@ -15,7 +15,10 @@ const SELF_AWARENESS = 0.8;
 const JOB_MINUTES = 1000;
 const FIRST_STAKES = 12;
 const FULL_COMMITMENT = 25;
-const MOST_ROUNDS = 200;
+const [FEWEST_ROUNDS, MOST_ROUNDS] = [60, 200];
+// A market that is this far behind its budget keeps the shortlists that it has.
+const LATE = 0.25;
+const LAST_CALL = 0.9;
 // These are shares of the way through.
 const HIGHEST_STAKES_AT = 0.5;
 const COMMIT_FROM = 0.3;
@@ -63,14 +66,17 @@ export const settle = (model, { temperature, budget, random, until }) => {
 
   const spent = budget.phase(until);
   for (let round = 1, before = 0; before < 1; round += 1) {
-    const progress = Math.max(spent(), round / MOST_ROUNDS);
+    // Prices need their rounds more than the later steps need their time.
+    const furthest = budget.used < LAST_CALL ? before + 1 / FEWEST_ROUNDS : 1;
+    const progress = Math.min(furthest, Math.max(spent(), round / MOST_ROUNDS));
     const passes = (marks) =>
       progress < 1 && marks.some((mark) => before < mark && mark <= progress);
     market.trade(
       stakesAt(progress, JOB_MINUTES / temperature),
       Math.min(1, commitmentBy(progress) - commitmentBy(before)),
     );
-    if (passes(RESHORTLIST_AT)) openOnShortlist(market, (promise = estimatePromise(market)));
+    if (passes(RESHORTLIST_AT) && spent() - progress < LATE)
+      openOnShortlist(market, (promise = estimatePromise(market)));
     else if (passes(PRUNE_AT)) market.open(market.graphs.map(likelyOptions));
     before = progress;
   }

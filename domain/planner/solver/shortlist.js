@@ -47,11 +47,14 @@ export const guessPromise = (model, random) => {
   );
 };
 
+// Only options this likely are tried as an outsider's neighbours.
 const LIKELY = 0.01;
 // An option outside the graph has only an estimate, so it must look far better to displace one inside.
 const NEWCOMER = 0.01;
 // How many of a shift's other options are weighed each time.
 const SAMPLE = 250;
+// Tells an option that is in the graph, however unlikely, from one that is not.
+const LISTED = 1e-30;
 
 /** The odds of a shift's routes through each of `outsiders`, were it added with an appeal of 1. */
 const oddsOfJoining = ({ model, climate }, graph, outsiders) => {
@@ -89,7 +92,7 @@ export const estimatePromise = (market) => {
   const outsiders = new Int32Array(model.seatCount);
 
   market.graphs.forEach((graph, shift) => {
-    graph.options.forEach((option, index) => (promise[option] = graph.belief[index] + 1e-30));
+    graph.options.forEach((option, index) => (promise[option] = graph.belief[index] + LISTED));
     const all = model.optionsOfShift[shift];
     let count = 0;
     for (let index = 0; index < all.length; index += 1)
@@ -109,11 +112,13 @@ export const estimatePromise = (market) => {
 };
 
 const LONGEST_SHORTLIST = 24;
+const LARGEST_USUAL_GRAPH = 100;
 const ARCS = 2e6;
 
 /** As long as the graphs can afford, were the options spread evenly over the shifts. */
 const shortlistLengths = ({ seatCount, shiftCount }) => {
-  const affordable = Math.round(Math.sqrt(2 * ARCS * shiftCount) / seatCount);
+  const perGraph = Math.min(LARGEST_USUAL_GRAPH, Math.sqrt((2 * ARCS) / shiftCount));
+  const affordable = Math.round((perGraph * shiftCount) / seatCount);
   const perSeat = Math.min(LONGEST_SHORTLIST, Math.max(4, affordable));
   return { perSeat, perShift: Math.round(2.5 * perSeat) };
 };

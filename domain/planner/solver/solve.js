@@ -27,7 +27,8 @@ const bestOfMarkets = (model, { budget, random }) => {
     const until = Math.min(1, budget.used + FIRST_IMPROVEMENT * took);
     improve(outcome.draft, outcome.choices, { budget, random, until });
     if (!best || isBetter(outcome.draft, best.draft)) best = outcome;
-    if (budget.used + took * LEAST_TIME_TO_TRY >= SHARE_FOR_MARKETS) break;
+    if (best.draft.isPerfect() || budget.used + took * LEAST_TIME_TO_TRY >= SHARE_FOR_MARKETS)
+      break;
   }
   return best;
 };
