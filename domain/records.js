@@ -1,7 +1,10 @@
 // Small helpers for plain records.
 
-export const pick = (record, names) =>
-  Object.fromEntries(names.filter((name) => name in record).map((name) => [name, record[name]]));
+export const pick = (record, names) => {
+  const picked = {};
+  for (const name of names) if (name in record) picked[name] = record[name];
+  return picked;
+};
 
 export const unique = (values) => [...new Set(values)];
 

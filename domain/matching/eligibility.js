@@ -119,6 +119,4 @@ export const objectionsTo = (provider, needs) =>
 export const withoutPrivateObjections = (objections) =>
   objections.filter(({ rule }) => rule !== isNotOnDoNotSendList.name);
 
-export const isOverlap = ({ rule }) => rule === isFree.name;
-
 export const joinObjections = (objections) => objections.map(({ text }) => text).join('; ');

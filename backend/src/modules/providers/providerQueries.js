@@ -3,7 +3,7 @@ import { isOnSite } from '#domain/assignments/kinds.js';
 import { HELD_STATUSES } from '#domain/assignments/states.js';
 import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
 import { searchKey } from '#domain/fields.js';
-import { groupBy } from '#domain/records.js';
+import { groupBy, indexBy } from '#domain/records.js';
 import { addDays } from '#domain/time/calendar.js';
 import { addHours, rangeOf } from '#domain/time/instants.js';
 import { whereIn } from '../../db/rows.js';
@@ -97,16 +97,18 @@ export const withMatchFacts = async ({ db }, rows, span) => {
 
 /** Adds the times that the `chosen` providers work for other agencies, and nothing more of those jobs. */
 export const withWorkElsewhere = async ({ db, agency }, providers, span, chosen) => {
-  const elsewhere = heldJobs(db, span)
-    .innerJoin('users', 'users.id', 'assignments.providerId')
-    .select('authId')
-    .where('users.agencyId', '!=', agency.id);
-  const jobs = groupBy(
+  // Two queries, since SQLite would start a join from every agency's jobs in the span.
+  const memberships = indexBy(
     await whereIn(
-      elsewhere,
+      db.selectFrom('users').select(['id', 'authId']).where('agencyId', '!=', agency.id),
       'authId',
       providers.filter(chosen).map(({ authId }) => authId),
     ),
+    'id',
+  );
+  const held = await whereIn(heldJobs(db, span), 'providerId', [...memberships.keys()]);
+  const jobs = groupBy(
+    held.map((job) => Object.assign(job, { authId: memberships.get(job.providerId).authId })),
     'authId',
   );
   if (!jobs.size) return providers;
