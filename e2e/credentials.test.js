@@ -154,7 +154,7 @@ test('a refused file keeps the form, and the second try makes no second credenti
   await phone.sees('A file can be at most 15 MB');
   await choose(phone, 'Choose file', 'notes.pdf', 'application/pdf', Buffer.from('Just words'));
   await phone.press('Send for review');
-  await phone.sees(/^Choose a PDF, or a JPEG/);
+  await phone.sees(/^Choose a PDF, or a JPEG.*The other details are saved/);
   expect(await phone.field('Number').inputValue()).toBe('SAMPLE-7');
 
   await choose(phone, 'Choose photo', 'test.png', 'image/png', await samplePhoto('png'));
@@ -170,6 +170,18 @@ test('a refused file keeps the form, and the second try makes no second credenti
   expect(await held()).toHaveLength(1);
   await phone.press('Delete');
   await phone.sees('No credentials yet');
+});
+
+test('offline, a credential can be read but not changed', async () => {
+  await verifiedCredential(admin, provider);
+  const phone = await openWallet();
+  await phone.sees('Verified');
+  await phone.setOffline(true);
+  await phone.press(/^court/);
+  await phone.sees('Sample Board');
+  await eventually(async () =>
+    expect(await phone.byRole('button', /^Delete credential/).isDisabled()).toBe(true),
+  );
 });
 
 test('the queue leads straight to the next, and stops at a document that was just swapped', async () => {

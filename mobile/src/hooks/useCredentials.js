@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { MAX_CREDENTIALS_EACH } from '#domain/credentials/schemas.js';
+import { fieldProblem } from '#domain/problems.js';
 import { uploadRequest } from '../services/documentPicker';
 import { useList, useRecord } from './useServerData';
 import { useSession } from './useSession';
@@ -83,7 +84,10 @@ export const useSaveCredential = ({ existing, renewsId }) => {
     }
     const credential = await details.send(fields);
     savedId.current = credential.id;
-    return document ? upload.send(document) : credential;
+    if (!document) return credential;
+    return upload.send(document).catch(({ message }) => {
+      throw fieldProblem({ file: `${message.replace(/\.$/, '')}. The other details are saved.` });
+    });
   };
   return { send, busy: details.busy || upload.busy, offline: details.offline };
 };

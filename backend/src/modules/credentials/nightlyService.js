@@ -1,6 +1,6 @@
 // Expires credentials and sends reminders, once each agency's own midnight has passed. All progress is
 // in the rows, and each batch reads them again under the agency's lock, so any node may repeat it.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import { catalogueOf } from '#domain/credentials/catalogue.js';
 import {
   EXPIRING_DAYS,
@@ -19,7 +19,9 @@ import { notify } from '../notifications/notificationService.js';
 import { providerChanged } from '../providers/roster.js';
 import { agencyToday, clearanceRows, keptCredentials } from './credentialStore.js';
 
-const PROVIDERS_PER_BATCH = 40;
+const PROVIDERS_PER_BATCH = 20;
+// A request takes several turns of the event loop, and must not meet a batch at each one.
+const PAUSE_MS = 2;
 
 const heldBy = (ctx, providerIds) =>
   clearanceRows(ctx)
@@ -102,12 +104,14 @@ const sweepAgency = async (runtime, agency, signal) => {
     .where('status', 'in', LIVE_STATUSES)
     .where('expiresOn', '<=', addDays(today, EXPIRING_DAYS))
     .execute();
+  // Neighbours share index pages, so each commit writes fewer.
+  const waiting = holders.map(({ providerId }) => providerId).sort();
   const totals = { expired: 0, unrenewed: 0, reminded: 0 };
-  while (holders.length) {
-    await letOthersRun();
+  while (waiting.length) {
+    await pause(PAUSE_MS);
     // The night is not marked done, so the next start goes on from here.
     if (signal?.aborted) return totals;
-    const ids = holders.splice(0, PROVIDERS_PER_BATCH).map(({ providerId }) => providerId);
+    const ids = waiting.splice(0, PROVIDERS_PER_BATCH);
     addUp(totals, await runtime.write({ agency }, (ctx) => sweepProviders(ctx, ids)));
   }
   await runtime.write({ agency }, (ctx) => finishNight(ctx, today, totals));

@@ -39,7 +39,7 @@ const adminScreens = [
   {
     name: 'CredentialRules',
     path: 'credential-rules',
-    title: 'Requirements and types',
+    title: 'Requirements',
     component: RulesScreen,
   },
 ];
