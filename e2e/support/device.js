@@ -40,13 +40,50 @@ const actionsWithin = (page, scope) => {
   };
 };
 
+const QUIET_MS = 120;
+const SETTLES_WITHIN_MS = 20_000;
+
+/** Gives a wait for the page to have drawn, with no call under way and no spinner. */
+const watchCalls = (page) => {
+  const calls = new Set();
+  let begun = 0;
+  page.on('request', (call) => {
+    // These are held open, or their replies never read.
+    if (/\/(socket\.io|health)\b/.test(call.url())) return;
+    calls.add(call);
+    begun += 1;
+  });
+  for (const end of ['requestfinished', 'requestfailed'])
+    page.on(end, (call) => calls.delete(call));
+  return async () => {
+    await page.getByRole('main').first().waitFor();
+    const deadline = Date.now() + SETTLES_WITHIN_MS;
+    for (let before; before !== begun || calls.size;) {
+      if (Date.now() > deadline)
+        throw new Error(`Still calling ${[...calls].map((call) => call.url())}`);
+      before = calls.size ? undefined : begun;
+      await page.locator('[aria-label=Loading]:visible').first().waitFor({ state: 'hidden' });
+      await page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), QUIET_MS);
+    }
+  };
+};
+
 export const deviceOf = (page, url) => {
   const errors = [];
+  const actions = actionsWithin(page, page);
   page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
   return {
     page,
     errors,
-    ...actionsWithin(page, page),
+    ...actions,
+    settle: watchCalls(page),
+    upload: async (button, content, name = 'sample.csv') => {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        actions.press(button),
+      ]);
+      await chooser.setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+    },
     go: (path) => page.goto(`${url}/app/${path}`),
     setOffline: (offline) => page.context().setOffline(offline),
     screenshot: (name) => page.screenshot({ path: `screenshots/${name}.png` }),

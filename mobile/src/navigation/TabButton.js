@@ -27,7 +27,7 @@ const TabButton = ({ screen: { title, tab }, tone, active, wide, onPress }) => {
         tone={active ? tone : undefined}
         muted
         numberOfLines={wide ? undefined : 1}
-        maxFontSizeMultiplier={wide ? undefined : 1.2}
+        growsTo={wide ? undefined : 1.2}
         style={wide && styles.sideLabel}
       >
         {label}

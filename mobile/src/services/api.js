@@ -19,8 +19,12 @@ export const connectApi = (connection) => {
 /** Whether the server never answered, so that trying again may help. */
 export const isUnreachable = ({ code }) => code === 'unreachable';
 
-const bodyOf = async ({ data }) =>
-  data?.type === 'application/json' && data.text ? JSON.parse(await data.text()) : data;
+// A refused download comes in the form that was asked for: a Blob, or bytes.
+const bodyOf = async ({ data, headers }) => {
+  if (!headers['content-type']?.startsWith('application/json')) return null;
+  if (data?.byteLength) return JSON.parse(new TextDecoder().decode(data));
+  return data?.text ? JSON.parse(await data.text()) : data;
+};
 
 const asProblem = async ({ response }) => {
   const body = response && (await bodyOf(response));

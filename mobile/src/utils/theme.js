@@ -36,9 +36,10 @@ const theme = {
   space: { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 },
   radius: { row: 8, card: 12, dialog: 16, round: 999 },
   type: {
-    hero: { fontSize: 32, fontWeight: '700' },
-    display: { fontSize: 24, fontWeight: '700' },
-    title: { fontSize: 22, fontWeight: '600' },
+    // Large already, so a large text setting grows these less.
+    hero: { fontSize: 32, fontWeight: '700', growsTo: 1.5 },
+    display: { fontSize: 24, fontWeight: '700', growsTo: 1.7 },
+    title: { fontSize: 22, fontWeight: '600', growsTo: 1.7 },
     heading: { fontSize: 18, fontWeight: '600' },
     strong: { fontSize: 16, fontWeight: '600' },
     body: { fontSize: 16 },

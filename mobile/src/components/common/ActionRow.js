@@ -1,5 +1,6 @@
 // A row inside a card: a title and muted lines, with its buttons (the children) beside them.
 import { StyleSheet } from 'react-native';
+import { roomFor } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import Row from './Row';
 import Stack from './Stack';
@@ -24,7 +25,7 @@ const ActionRow = ({ title, lines = [], tag, divided = true, children }) => (
 
 const styles = StyleSheet.create({
   divided: { borderTopWidth: 1, borderTopColor: theme.colors.divider, paddingTop: theme.space.md },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: roomFor(170) },
 });
 
 export default ActionRow;

@@ -1,6 +1,7 @@
 // A row of a list: emoji, title, muted lines, something at the right and a chevron.
 // It is a card of its own unless `flat`, for use inside a card. Children go under the lines.
 import { StyleSheet, View } from 'react-native';
+import { roomFor } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import { cardSurface } from './Card';
 import Emoji from './Emoji';
@@ -51,7 +52,7 @@ const styles = StyleSheet.create({
   card: { ...cardSurface, borderWidth: 2, borderColor: 'transparent' },
   flat: { paddingVertical: theme.space.xs },
   selected: { borderColor: theme.tones.info.solid },
-  title: { flexGrow: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexBasis: roomFor(120) },
 });
 
 export default ListRow;

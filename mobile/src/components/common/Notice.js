@@ -2,6 +2,7 @@
 // With `onOpen`, its words can be pressed.
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { roomFor } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import Row from './Row';
 import Text from './Text';
@@ -40,7 +41,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.row,
     padding: theme.space.sm + theme.space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: theme.space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: roomFor(180), gap: theme.space.xs },
 });
 
 export default Notice;

@@ -1,12 +1,25 @@
 // Text in one of the theme's variants. `heading` is its level for screen readers.
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
+import { fontSizeOf } from '../../utils/textSize';
 import theme from '../../utils/theme';
 
-const Text = ({ variant = 'body', tone, muted, center, heading, style, ...props }) => (
+const typeStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(theme.type).map(([variant, { fontSize, fontWeight, growsTo }]) => [
+      variant,
+      { fontSize: fontSizeOf(fontSize, growsTo), fontWeight },
+    ]),
+  ),
+);
+
+/** `growsTo` is how many times larger it may get, where it has no room for more. */
+const Text = ({ variant = 'body', tone, muted, center, heading, growsTo, style, ...props }) => (
   <NativeText
     {...(heading && { role: 'heading', 'aria-level': heading })}
+    maxFontSizeMultiplier={growsTo ?? theme.type[variant].growsTo}
     style={[
-      theme.type[variant],
+      typeStyles[variant],
+      growsTo && { fontSize: fontSizeOf(theme.type[variant].fontSize, growsTo) },
       {
         color: tone ? theme.tones[tone].solid : theme.colors[muted ? 'muted' : 'text'],
         flexShrink: 1,

@@ -1,5 +1,6 @@
 // A figure that opens its list. Tiles sit in a wrapping Row, two or more across.
 import { StyleSheet } from 'react-native';
+import { roomFor } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import { cardSurface } from './Card';
 import Emoji from './Emoji';
@@ -20,7 +21,7 @@ const Tile = ({ emoji, label, count, tone = 'info', onPress }) => (
 );
 
 const styles = StyleSheet.create({
-  tile: { ...cardSurface, flexGrow: 1, flexBasis: 136, gap: theme.space.xs },
+  tile: { ...cardSurface, flexGrow: 1, flexBasis: roomFor(136), gap: theme.space.xs },
 });
 
 export default Tile;

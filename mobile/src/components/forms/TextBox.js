@@ -1,6 +1,7 @@
 // A labelled text input. `kind` picks the keypad: email, phone, decimal, whole, signed, url or code.
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
+import { fontSizeOf } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import Labelled, { boxStyle } from './Labelled';
 
@@ -59,7 +60,12 @@ const TextBox = ({
 };
 
 const styles = StyleSheet.create({
-  text: { ...theme.type.body, color: theme.colors.text, outlineWidth: 0, outlineStyle: 'solid' },
+  text: {
+    fontSize: fontSizeOf(theme.type.body.fontSize),
+    color: theme.colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   tall: { minHeight: 96, paddingVertical: theme.space.sm, textAlignVertical: 'top' },
 });
 

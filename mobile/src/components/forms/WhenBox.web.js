@@ -1,6 +1,7 @@
 // The browser's own date or time input.
 import { useState } from 'react';
 import { StyleSheet, unstable_createElement as createElement } from 'react-native-web';
+import { fontSizeOf } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import Labelled, { boxStyle } from './Labelled';
 
@@ -30,7 +31,7 @@ const WhenBox = ({ mode = 'date', value, onChange, ref, ...labelling }) => {
 
 const styles = StyleSheet.create({
   input: {
-    ...theme.type.body,
+    fontSize: fontSizeOf(theme.type.body.fontSize),
     width: '100%',
     boxSizing: 'border-box',
     borderStyle: 'solid',

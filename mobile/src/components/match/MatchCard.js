@@ -1,5 +1,6 @@
 // A provider on the Match sheet. With `onTick` they can be chosen; children are its buttons.
 import { offerProgress } from '../../utils/offerWords';
+import { roomFor } from '../../utils/textSize';
 import Card from '../common/Card';
 import Pill from '../common/Pill';
 import Row from '../common/Row';
@@ -11,7 +12,7 @@ import MatchFacts from './MatchFacts';
 const MatchCard = ({ match, ticked, onTick, children, ...facts }) => (
   <Card role="group" aria-label={match.name} style={{ gap: 8 }}>
     <Row wrap>
-      <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: 150 }}>
+      <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: roomFor(150) }}>
         {onTick ? (
           <Toggle variant="strong" label={match.name} value={ticked} onChange={onTick} />
         ) : (

@@ -25,7 +25,7 @@ const JobBlock = ({
   const words = {
     variant: 'caption',
     numberOfLines: 1,
-    maxFontSizeMultiplier: 1.3,
+    growsTo: 1.3,
     selectable: false,
   };
   return (

@@ -29,6 +29,13 @@ const FirstSteps = () => {
             onPress={() => navigation.navigate('AssignmentEditor')}
           />
         </Row>
+        <Button
+          variant="plain"
+          label="Import from a spreadsheet"
+          onPress={() =>
+            navigation.navigate('Import', { kind: hasProviders ? 'assignments' : 'providers' })
+          }
+        />
       </EmptyState>
     </Card>
   );
