@@ -127,13 +127,13 @@ describe('the board', () => {
   });
 
   test('draws only the rows in view, and loads the next page on the way down', async () => {
-    await newProviders(admin, 110);
+    await newProviders(admin, 70);
     const board = await openBoard();
     await board.within('B Speaker').byRole('button').hover();
-    expect(await board.text(/^Sample Provider/).count()).toBeLessThan(50);
+    expect(await board.text(/^Sample Provider/).count()).toBeLessThan(40);
     await eventually(async () => {
       await board.page.mouse.wheel(0, 600);
-      expect(await board.text('Sample Provider 99').count()).toBe(1);
+      expect(await board.text('Sample Provider 9').count()).toBe(1);
     });
   });
 

@@ -2,7 +2,7 @@
 import { MINUTE_MS } from '#domain/time/instants.js';
 import { useList, useRecord } from './useServerData';
 
-const ROWS_A_PAGE = 100;
+const ROWS_A_PAGE = 50;
 const JOBS_A_PAGE = 200;
 
 const ROSTER = ['assignment', 'availability', 'provider', 'agency'];
