@@ -8,6 +8,7 @@ export const DESKTOP = { width: 1440, height: 900 };
 
 export const launchChromium = () =>
   chromium.launch({
+    args: ['--disable-gpu'],
     executablePath:
       process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
   });

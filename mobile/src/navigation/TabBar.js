@@ -4,6 +4,7 @@ import Stack from '../components/common/Stack';
 import Text from '../components/common/Text';
 import { useFeatures } from '../hooks/useFeatures';
 import { useSession } from '../hooks/useSession';
+import { roomFor } from '../utils/textSize';
 import theme, { toneOfRole } from '../utils/theme';
 import { useWide } from '../utils/useWide';
 import TabButton from './TabButton';
@@ -65,7 +66,7 @@ const surface = { backgroundColor: theme.colors.surface, borderColor: theme.colo
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   bottom: { ...surface, borderTopWidth: 1 },
-  side: { ...surface, width: 216, borderRightWidth: 1 },
+  side: { ...surface, width: roomFor(216), maxWidth: '25%', borderRightWidth: 1 },
   who: { padding: theme.space.md },
 });
 

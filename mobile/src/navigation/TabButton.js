@@ -9,6 +9,7 @@ import theme from '../utils/theme';
 const TabButton = ({ screen: { title, tab }, tone, active, wide, onPress }) => {
   const count = tab.useBadge();
   const label = (!wide && tab.label) || title;
+  const growsTo = wide ? undefined : 1.2;
   return (
     <Touchable
       role="tab"
@@ -27,14 +28,14 @@ const TabButton = ({ screen: { title, tab }, tone, active, wide, onPress }) => {
         tone={active ? tone : undefined}
         muted
         numberOfLines={wide ? undefined : 1}
-        growsTo={wide ? undefined : 1.2}
+        growsTo={growsTo}
         style={wide && styles.sideLabel}
       >
         {label}
       </Text>
       {count > 0 && (
         <View style={!wide && styles.badge}>
-          <Pill label={count > 99 ? '99+' : String(count)} tone="danger" />
+          <Pill label={count > 99 ? '99+' : String(count)} tone="danger" growsTo={growsTo} />
         </View>
       )}
     </Touchable>

@@ -9,6 +9,9 @@ import Stack from '../common/Stack';
 import Text from '../common/Text';
 import JobTags from './JobTags';
 
+const lengthOf = ({ start, end }) =>
+  formatDuration(minutesBetween(start, end)).replaceAll(' ', '\u00a0');
+
 const JobHeading = ({ job, timeZone, status = job.status, children }) => (
   <Card role="group" aria-label={job.title ?? job.reference}>
     <Stack gap="xs">
@@ -21,9 +24,7 @@ const JobHeading = ({ job, timeZone, status = job.status, children }) => (
       <Text variant="strong">{formatSpan(job, timeZone)}</Text>
       {job.title && (
         <Text variant="small" muted>
-          {[job.reference, workOf(job), formatDuration(minutesBetween(job.start, job.end))].join(
-            ' · ',
-          )}
+          {[job.reference, workOf(job), lengthOf(job)].join(' · ')}
         </Text>
       )}
       <JobTags job={job} />

@@ -42,7 +42,7 @@ const Dialog = ({
             ) : (
               <View style={[styles.body, styles.shrink]}>{children}</View>
             )}
-            {footer && <View style={styles.body}>{footer}</View>}
+            {footer && <View style={[styles.body, styles.footer]}>{footer}</View>}
           </View>
         </View>
       </AboveKeyboard>
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   body: { gap: theme.space.md, paddingHorizontal: theme.space.md, paddingBottom: theme.space.md },
+  footer: { paddingTop: theme.space.sm },
   shrink: { flexShrink: 1 },
 });
 

@@ -1,5 +1,6 @@
 // Label and value rows, from `[label, value]` pairs. Pairs with no value are left out.
 import { StyleSheet, View } from 'react-native';
+import { roomFor } from '../../utils/textSize';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
@@ -9,7 +10,7 @@ const Facts = ({ rows }) => (
     {rows
       .filter(([, value]) => value || value === 0)
       .map(([label, value]) => (
-        <Row key={label} align="flex-start">
+        <Row key={label} wrap align="flex-start" style={styles.row}>
           <Text variant="label" muted style={styles.label}>
             {label}
           </Text>
@@ -22,8 +23,10 @@ const Facts = ({ rows }) => (
 );
 
 const styles = StyleSheet.create({
-  label: { width: '32%', maxWidth: 160, flexShrink: 0, paddingTop: 2 },
-  value: { flex: 1, minWidth: 0 },
+  // With large text the value moves under its label.
+  row: { rowGap: 0 },
+  label: { flexGrow: 1, flexBasis: roomFor(88), maxWidth: roomFor(160), paddingTop: 2 },
+  value: { flexGrow: 4, flexShrink: 1, flexBasis: roomFor(150) },
 });
 
 export default Facts;

@@ -2,6 +2,7 @@
 // `width` and `footer` are as on a Page.
 import { StyleSheet, View } from 'react-native';
 import theme from '../../utils/theme';
+import AboveKeyboard from './AboveKeyboard';
 import Footer, { columnOf } from './Footer';
 import Loaded from './Loaded';
 import PullToRefresh from './PullToRefresh';
@@ -20,7 +21,8 @@ const PagedList = ({
   renderItem,
   keyOf = idOf,
 }) => (
-  <>
+  <AboveKeyboard>
+    {' '}
     <VirtualList
       data={items}
       keyExtractor={keyOf}
@@ -36,8 +38,8 @@ const PagedList = ({
       refreshControl={<PullToRefresh onRefresh={list.refetch} />}
       contentContainerStyle={styles.content}
     />
-    {footer && <Footer width={width}>{footer}</Footer>}
-  </>
+    {footer && <Footer width={width}>{footer}</Footer>}{' '}
+  </AboveKeyboard>
 );
 
 const styles = StyleSheet.create({

@@ -4,9 +4,9 @@ import { labelOf } from '../../utils/options';
 import theme, { toneOfStatus } from '../../utils/theme';
 import Text from './Text';
 
-const Pill = ({ status, label = labelOf(status), tone = toneOfStatus(status) }) => (
+const Pill = ({ status, label = labelOf(status), tone = toneOfStatus(status), growsTo }) => (
   <View style={[styles.pill, { backgroundColor: theme.tones[tone].solid }]}>
-    <Text variant="caption" style={styles.label}>
+    <Text variant="caption" growsTo={growsTo} style={styles.label}>
       {label}
     </Text>
   </View>

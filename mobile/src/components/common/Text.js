@@ -3,11 +3,14 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 import { fontSizeOf } from '../../utils/textSize';
 import theme from '../../utils/theme';
 
+// A browser would otherwise let one long word push the text out of its box.
+const FITS = { flexShrink: 1, minWidth: 0, maxWidth: '100%' };
+
 const typeStyles = StyleSheet.create(
   Object.fromEntries(
     Object.entries(theme.type).map(([variant, { fontSize, fontWeight, growsTo }]) => [
       variant,
-      { fontSize: fontSizeOf(fontSize, growsTo), fontWeight },
+      { fontSize: fontSizeOf(fontSize, growsTo), fontWeight, ...FITS },
     ]),
   ),
 );
@@ -20,10 +23,7 @@ const Text = ({ variant = 'body', tone, muted, center, heading, growsTo, style, 
     style={[
       typeStyles[variant],
       growsTo && { fontSize: fontSizeOf(theme.type[variant].fontSize, growsTo) },
-      {
-        color: tone ? theme.tones[tone].solid : theme.colors[muted ? 'muted' : 'text'],
-        flexShrink: 1,
-      },
+      { color: tone ? theme.tones[tone].solid : theme.colors[muted ? 'muted' : 'text'] },
       center && { textAlign: 'center' },
       style,
     ]}

@@ -1,5 +1,5 @@
 // Where toasts appear, drawn as striped notices. They are sent through services/toast.js.
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import theme from '../../utils/theme';
@@ -9,19 +9,21 @@ import Notice from './Notice';
 // The library keeps the last toast mounted off screen, where a screen reader would still find it.
 const striped = ({ isVisible, hide, text1, text2, props: { tone, action } }) =>
   isVisible && (
-    <Notice alert tone={tone} title={text1} message={text2} style={styles.toast}>
-      {action && (
-        <Button
-          small
-          variant="outline"
-          label={action.label}
-          onPress={() => {
-            hide();
-            action.onPress();
-          }}
-        />
-      )}
-    </Notice>
+    <View style={styles.place}>
+      <Notice alert tone={tone} title={text1} message={text2} style={styles.toast}>
+        {action && (
+          <Button
+            small
+            variant="outline"
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </Notice>
+    </View>
   );
 
 const Toasts = () => (
@@ -29,7 +31,15 @@ const Toasts = () => (
 );
 
 const styles = StyleSheet.create({
-  toast: { width: '92%', maxWidth: theme.width.dialog, ...theme.shadow },
+  // It lies over the band's title, and leaves the Back button clear.
+  place: {
+    width: '100%',
+    paddingLeft: theme.size.target + theme.space.md,
+    paddingRight: theme.space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: { width: '100%', maxWidth: theme.width.dialog, ...theme.shadow },
 });
 
 export default Toasts;

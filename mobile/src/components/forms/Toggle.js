@@ -17,7 +17,7 @@ const Toggle = ({ label, hint, error, value, onChange, role = 'checkbox', varian
   >
     <View style={[styles.box, role === 'radio' && styles.round, value && styles.ticked]}>
       {Boolean(value) && (
-        <Emoji size={16} color={theme.colors.onSolid}>
+        <Emoji size={16} growsTo={1} color={theme.colors.onSolid}>
           ✓
         </Emoji>
       )}

@@ -14,6 +14,8 @@ const OwnProfileForm = () => {
     schema: isAdmin ? adminProfileSchema : providerProfileSchema,
     defaultValues: {
       ...profileValues({ ...user, ...profile }),
+      // Until it is given, the address stands in for the name.
+      ...(user.name === user.email && { name: '' }),
       sharesBusyTimes: profile?.sharesBusyTimes ?? false,
     },
     write: useSaveProfile(),
