@@ -15,7 +15,7 @@ import { groupBy, unique } from '#domain/records.js';
 import { addDays, localDate } from '#domain/time/calendar.js';
 import { countOf } from '#domain/words.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
-import { notify } from '../notifications/notificationService.js';
+import { notify, notifyEach } from '../notifications/notificationService.js';
 import { providerChanged } from '../providers/roster.js';
 import { agencyToday, clearanceRows, keptCredentials } from './credentialStore.js';
 
@@ -52,9 +52,10 @@ const sendNotices = async (ctx, live, held) => {
     .filter((each) => !isRenewed(each, byProvider.get(each.providerId), catalogue));
   for (const [noticeDays, credentials] of groupBy(due, 'due'))
     await updateAll(ctx, credentials, ({ ref }) => ({ noticeDays, noticeFor: ref('expiresOn') }));
-  for (const [providerId, credentials] of groupBy(due, 'providerId')) {
-    for (const notice of expiryNotices(credentials, today)) await notify(ctx, [providerId], notice);
-  }
+  const notices = [...groupBy(due, 'providerId')].flatMap(([userId, credentials]) =>
+    expiryNotices(credentials, today).map((notice) => ({ userId, ...notice })),
+  );
+  await notifyEach(ctx, notices);
   return due;
 };
 

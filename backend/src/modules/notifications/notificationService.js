@@ -4,13 +4,9 @@ import { assignmentMessage } from '#domain/notifications/messages.js';
 import { insertAll, newId } from '../../db/rows.js';
 import { push } from './pushDelivery.js';
 
-/** `message` may show on a locked phone, so it names no client, consumer or place. `record` is `{kind, id}`. */
-export const notify = async (
-  ctx,
-  userIds,
-  { kind, message, assignmentId = null, record = null },
-) => {
-  const rows = userIds.map((userId) => ({
+/** Stores and pushes notifications that differ from person to person, in one insert. */
+export const notifyEach = async (ctx, notices) => {
+  const rows = notices.map(({ userId, kind, message, assignmentId = null, record = null }) => ({
     id: newId(),
     agencyId: ctx.agency.id,
     userId,
@@ -30,6 +26,13 @@ export const notify = async (
     ctx.afterCommit(() => push(ctx, row));
   }
 };
+
+/** `message` may show on a locked phone, so it names no client, consumer or place. `record` is `{kind, id}`. */
+export const notify = (ctx, userIds, notice) =>
+  notifyEach(
+    ctx,
+    userIds.map((userId) => ({ userId, ...notice })),
+  );
 
 /** One notification for a job, or for several dates of a series. */
 export const notifyAboutJobs = (ctx, userIds, kind, [job, ...others]) =>
