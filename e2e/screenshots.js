@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import sharp from 'sharp';
 import { startTestServer } from '../backend/testing/testServer.js';
 import { DESKTOP, launchChromium, PHONE } from './support/browser.js';
-import { inEachCondition } from './support/layout.js';
+import { CONDITIONS, visitUnder } from './support/layout.js';
 import { TOUR } from './support/tour.js';
 import { prepareTour, TOUR_NOW } from './support/tourAgency.js';
 
@@ -18,13 +18,14 @@ const { values, positionals } = parseArgs({
 });
 const server = await startTestServer({ now: TOUR_NOW });
 const browser = await launchChromium();
-const visit = await prepareTour(server);
+const visit = await prepareTour(server, browser, { deviceScaleFactor: values.all ? 1 : SHARPNESS });
 
-const pictureOf = async (name, viewport) => {
-  const stop = TOUR.find((each) => each.name === name);
-  const { page } = await visit(browser, stop, { viewport, deviceScaleFactor: SHARPNESS });
-  return page.screenshot();
-};
+const pictureOf = (name, viewport) =>
+  visit(
+    TOUR.find((stop) => stop.name === name),
+    viewport,
+    ({ page }) => page.screenshot(),
+  );
 
 const save = (image, name) => image.png({ palette: true }).toFile(`docs/images/${name}.png`);
 
@@ -36,12 +37,8 @@ const drawForReadme = async () => {
 };
 
 const drawStop = (stop) =>
-  inEachCondition(
-    stop,
-    (options) => visit(browser, stop, options),
-    async (device, condition) => {
-      await device.screenshot(`${condition}/${stop.name}`.replaceAll(' ', '-'));
-    },
+  visitUnder(CONDITIONS.all, visit, stop, (device, condition) =>
+    device.screenshot(`${condition}/${stop.name}`.replaceAll(' ', '-')),
   );
 
 try {

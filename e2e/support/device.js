@@ -3,6 +3,13 @@ import { AxeBuilder } from '@axe-core/playwright';
 
 const WCAG_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
+// Legacy mode spares a second page for each run.
+const axeFor = (page) =>
+  new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .withTags(WCAG_AA)
+    .setLegacyMode();
+
 const actionsWithin = (page, scope) => {
   const byRole = (role, name) => scope.getByRole(role, { name, exact: true });
   const text = (words) => scope.getByText(words, { exact: true }).filter({ visible: true });
@@ -40,7 +47,7 @@ const actionsWithin = (page, scope) => {
   };
 };
 
-const QUIET_MS = 120;
+const QUIET_MS = 60;
 const SETTLES_WITHIN_MS = 20_000;
 
 /** Gives a wait for the page to have drawn, with no call under way and no spinner. */
@@ -53,10 +60,11 @@ const watchCalls = (page) => {
     calls.add(call);
     begun += 1;
   });
+  page.on('domcontentloaded', () => calls.clear());
   for (const end of ['requestfinished', 'requestfailed'])
     page.on(end, (call) => calls.delete(call));
   return async () => {
-    await page.getByRole('main').first().waitFor();
+    await page.locator('main:visible').first().waitFor();
     const deadline = Date.now() + SETTLES_WITHIN_MS;
     for (let before; before !== begun || calls.size;) {
       if (Date.now() > deadline)
@@ -89,8 +97,8 @@ export const deviceOf = (page, url) => {
     screenshot: (name) => page.screenshot({ path: `screenshots/${name}.png` }),
     /** What axe finds against WCAG 2.2 AA, a line each. */
     violations: async () =>
-      (await new AxeBuilder({ page }).withTags(WCAG_AA).analyze()).violations.flatMap(
-        ({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+      (await axeFor(page).analyze()).violations.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
       ),
   };
 };

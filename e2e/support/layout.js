@@ -3,16 +3,18 @@ import { DESKTOP, PHONE } from './browser.js';
 
 const SMALL_PHONE = { width: 320, height: 640 };
 
-// Long names come last, because they cannot be undone.
-const CONDITIONS = [
-  { name: '390', viewport: PHONE },
+const ALL = [
+  { name: '390', viewport: PHONE, tested: true },
   { name: '320', viewport: SMALL_PHONE },
-  { name: '390 large text', viewport: PHONE, scale: 2 },
+  { name: '390 large text', viewport: PHONE, scale: 2, tested: true },
+  { name: '1440 large text', viewport: DESKTOP, scale: 2, tested: true },
   { name: '1440', viewport: DESKTOP },
-  { name: '1440 large text', viewport: DESKTOP, scale: 2 },
-  { name: '1440 long names', viewport: DESKTOP, long: true },
-  { name: '320 long names', viewport: SMALL_PHONE, long: true },
+  { name: '1440 long names', viewport: DESKTOP, long: true, tested: true },
+  { name: '320 long names', viewport: SMALL_PHONE, long: true, tested: true },
 ];
+
+/** Long names come last, because they cannot be undone. `tested` leaves out those that a harder one covers. */
+export const CONDITIONS = { all: ALL, tested: ALL.filter(({ tested }) => tested) };
 
 /** Makes every sample name long, with spaces and without. */
 const lengthenNames = () => {
@@ -33,24 +35,22 @@ const lengthenNames = () => {
 /** As the browser's own font size setting does. */
 const scaleText = (times) => (document.documentElement.style.fontSize = `${times * 100}%`);
 
-/** Opens a stop with `open(options)`, and calls `look(device, condition's name)` under each condition. */
-export const inEachCondition = async ({ only }, open, look) => {
-  const conditions = CONDITIONS.filter(
-    ({ viewport }) => !only || (viewport === DESKTOP) === (only === 'wide'),
+/** Visits a stop, and calls `look(device, condition's name)` under each condition that it exists in. */
+export const visitUnder = (conditions, visit, stop, look) => {
+  const possible = conditions.filter(
+    ({ viewport }) => !stop.only || (viewport === DESKTOP) === (stop.only === 'wide'),
   );
-  const device = await open({ viewport: conditions[0].viewport });
-  const { page } = device;
-  try {
-    for (const { name, viewport, scale = 1, long } of conditions) {
-      await page.setViewportSize(viewport);
+  return visit(stop, possible[0].viewport, async (device) => {
+    const { page } = device;
+    for (const { name, viewport, scale = 1, long } of possible) {
+      const resizes = page.viewportSize().width !== viewport.width;
+      if (resizes) await page.setViewportSize(viewport);
       await page.evaluate(scaleText, scale);
-      await device.settle();
+      if (resizes) await device.settle();
       if (long) await page.evaluate(lengthenNames);
       await look(device, name);
     }
-  } finally {
-    await page.context().close();
-  }
+  });
 };
 
 /** For `page.evaluate`: text or controls that spill, are cut off or are squeezed, a line each. */

@@ -5,11 +5,15 @@ import { newAgency, newProvider, signIn } from '../../backend/testing/people.js'
 import { csv, jobTable } from '../../backend/testing/spreadsheets.js';
 import { pick } from '../../domain/records.js';
 import { openApp } from './browser.js';
+import { START } from './travel.js';
 
 /** Tuesday 12 January 2027, 10:40 in New York, when jobs are done, under way and ahead. */
 export const TOUR_NOW = '2027-01-12T15:40:00.000Z';
 
-const ON_THE_WAY = { latitude: 39.28196, longitude: -76.57663, accuracy: 5 };
+const ON_THE_WAY = {
+  permissions: ['geolocation', 'notifications'],
+  geolocation: { latitude: START.lat, longitude: START.lng, accuracy: 5 },
+};
 
 const recordsOf = async (demo, { admin, provider }) => {
   const first = async (path, person = admin) => (await person.get(path)).items[0];
@@ -63,26 +67,33 @@ const peopleOf = async (server, demo) => {
   };
 };
 
-/** Fills the server. Gives `visit(browser, stop, options)`, which opens a device at that stop. */
-export const prepareTour = async (server) => {
+/** Fills the server. Gives `visit(stop, viewport, look)`, which calls `look(device)` at that stop. */
+export const prepareTour = async (server, browser, options) => {
   const demo = await fillDemo(server.runtime);
   const people = await peopleOf(server, demo);
   const records = await recordsOf(demo, people);
   const filled = (text) => text.replace(/:(\w+)/g, (_, name) => records[name]);
+  // A device is used again, because its browser has the app compiled.
+  const idle = Object.fromEntries(Object.keys(people).map((name) => [name, []]));
 
-  return async (browser, { as, path, steps }, options) => {
-    const device = await openApp(browser, people[as], {
-      path: filled(path),
-      permissions: ['geolocation', 'notifications'],
-      geolocation: ON_THE_WAY,
-      ...options,
-    });
+  const openAt = async (as, path, viewport) => {
+    const device = idle[as].pop();
+    if (!device) return openApp(browser, people[as], { ...ON_THE_WAY, ...options, path, viewport });
+    await device.page.setViewportSize(viewport);
+    await device.go(path);
+    return device;
+  };
+
+  return async ({ as, path, steps }, viewport, look) => {
+    const device = await openAt(as, filled(path), viewport);
     for (const step of steps) {
       await device.settle();
       const [action, name, text] = Array.isArray(step) ? step : ['press', step];
       await device[action](name, ...(text ? [filled(text)] : []));
     }
     await device.settle();
-    return device;
+    const seen = await look(device);
+    idle[as].push(device);
+    return seen;
   };
 };
