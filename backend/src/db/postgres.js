@@ -15,6 +15,8 @@ export const connectionOptions = (connectionString) => ({
   connectionString,
   application_name: APPLICATION_NAME,
   connectionTimeoutMillis: 10_000,
+  // A node that froze or lost its network mid-write would otherwise hold its agency for hours.
+  idle_in_transaction_session_timeout: 60_000,
   keepAlive: true,
   keepAliveInitialDelayMillis: 30_000,
 });
