@@ -18,6 +18,14 @@ const CANADIAN_POSTCODE = /\b[a-z]\d[a-z] ?\d[a-z]\d\b/i;
 let usData;
 const us = () => (usData ??= loadUsPostcodes());
 
+// Moment searches every country for the zone at each call.
+const countriesByZone = new Map();
+const countriesOf = (timeZone) => {
+  if (!countriesByZone.has(timeZone))
+    countriesByZone.set(timeZone, moment.tz.zone(timeZone).countries());
+  return countriesByZone.get(timeZone);
+};
+
 const located = ({ lat, lng, state, town, region, postcode }) => ({
   lat,
   lng,
@@ -61,7 +69,7 @@ const locate = (address, timeZone) => {
   const words = parts.flatMap(wordsOf);
   // Tried first, since "Georgia" and "New Mexico" end in a country's name.
   const inUs = locateInUs(words);
-  const homeCountries = moment.tz.zone(timeZone).countries();
+  const homeCountries = countriesOf(timeZone);
   const isHomeUs = homeCountries.includes('US');
   if (inUs && isHomeUs) return inUs;
 
