@@ -4,8 +4,7 @@ import { dispatchProblem } from './problems.js';
 import { isUnfilled, statusAfter } from './states.js';
 
 export const MAX_PENDING_OFFERS = 5;
-export const OFFER_HOURS = 24;
-export const OFFER_STATUSES = ['pending', 'accepted', 'declined', 'expired', 'withdrawn'];
+const OFFER_HOURS = 24;
 
 /** Why an offer was withdrawn, in the words that its provider reads. */
 export const WITHDRAWAL_REASONS = {

@@ -48,7 +48,7 @@ const withSpanChecks = (schema, [from, to], order) => {
 export const withJobTimeChecks = (schema) =>
   withSpanChecks(schema, ['start', 'end'], 'End must be after start');
 
-export const pinFields = {
+const pinFields = {
   lat: optional(number('Latitude', -90, 90)),
   lng: optional(number('Longitude', -180, 180)),
 };

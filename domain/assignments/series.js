@@ -15,8 +15,8 @@ import { formatDate } from '../time/format.js';
 import { changesTime } from './changes.js';
 
 export const MAX_SERIES_DATES = 200;
-export const MAX_SERIES_DAYS = 366;
-export const MAX_BOOKING_ASSIGNMENTS = 600;
+const MAX_SERIES_DAYS = 366;
+const MAX_BOOKING_ASSIGNMENTS = 600;
 
 /** What may differ between the seats of a team. */
 export const SEAT_FIELDS = [

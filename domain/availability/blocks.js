@@ -5,11 +5,10 @@ import { sentenceCase } from '../words.js';
 export const ALL_DAY = { startTime: '00:00', endTime: '00:00' };
 
 export const isAllDay = ({ startTime, endTime }) => startTime === '00:00' && endTime === '00:00';
-export const isDayOff = (block) =>
-  Boolean(block.date) && block.kind === 'unavailable' && isAllDay(block);
+const isDayOff = (block) => Boolean(block.date) && block.kind === 'unavailable' && isAllDay(block);
 
 /** An end at or before the start means the next day. */
-export const endsNextDay = ({ startTime, endTime }) => endTime <= startTime;
+const endsNextDay = ({ startTime, endTime }) => endTime <= startTime;
 export const endDateOf = (block) => (endsNextDay(block) ? addDays(block.date, 1) : block.date);
 export const isOvernight = (block) => endsNextDay(block) && block.endTime !== '00:00';
 

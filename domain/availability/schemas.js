@@ -6,8 +6,8 @@ import { endDateOf } from './blocks.js';
 
 /** Weekly blocks and coming exceptions, for one provider. */
 export const MAX_BLOCKS = 1000;
-export const MAX_DAYS_OFF = 366;
-export const MAX_BUSY_HOURS = 12;
+const MAX_DAYS_OFF = 366;
+const MAX_BUSY_HOURS = 12;
 
 const weekday = wholeNumber('Weekday', 0, 6);
 const weekdays = listOf('Days', weekday, { min: 1, max: 7 });

@@ -7,7 +7,7 @@ import { catalogueOf } from './catalogue.js';
 import { STATE_NAMES } from './states.js';
 
 /** In place of a state, where the question is not about one job. */
-export const ANY_STATE = '*';
+const ANY_STATE = '*';
 
 /**
  * A need for each distinct requirement. It must be met on each of `days` in each of `languages`,

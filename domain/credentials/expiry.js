@@ -11,7 +11,7 @@ export const LIVE_STATUSES = ['pending', 'verified'];
 
 // A notice is due once this many days or fewer are left. `expiresOn` itself is still a valid day.
 const EXPIRED = -1;
-export const NOTICE_DAYS = [EXPIRED, URGENT_DAYS, EXPIRING_DAYS];
+const NOTICE_DAYS = [EXPIRED, URGENT_DAYS, EXPIRING_DAYS];
 
 export const daysLeft = ({ expiresOn }, today) =>
   expiresOn ? daysBetween(today, expiresOn) : null;

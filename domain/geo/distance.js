@@ -37,7 +37,7 @@ export const formatMeters = (meters) => {
 };
 
 /** Degrees clockwise from north, on setting out from `a` for `b`. */
-export const bearing = (a, b) => {
+const bearing = (a, b) => {
   const [from, to, turn] = [a.lat, b.lat, b.lng - a.lng].map((degrees) => degrees * RADIANS);
   const east = Math.sin(turn) * Math.cos(to);
   const north = Math.cos(from) * Math.sin(to) - Math.sin(from) * Math.cos(to) * Math.cos(turn);

@@ -3,7 +3,7 @@ import { formatDuration } from '../time/format.js';
 import { addMinutes, minutesBetween } from '../time/instants.js';
 import { distanceMeters, offsetFrom } from './distance.js';
 
-export const OFF_ROUTE_METERS = 50;
+const OFF_ROUTE_METERS = 50;
 export const REROUTE_PAUSE_MS = 5000;
 const ARRIVED_METERS = 30;
 // Where a route passes itself, the pass nearer the last known one wins.

@@ -4,7 +4,7 @@ import { formatDuration } from '../time/format.js';
 import { HOUR_MS, MINUTE_MS } from '../time/instants.js';
 
 // Past this gap a job no longer bears on the next.
-export const NEIGHBOUR_WINDOW_MS = 12 * HOUR_MS;
+const NEIGHBOUR_WINDOW_MS = 12 * HOUR_MS;
 
 /** A remote job has no site, and needs no travel to or from it. */
 export const travelMinutesBetween = (from, to) =>

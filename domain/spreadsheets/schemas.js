@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { oneOf, text, wholeNumber } from '../fields.js';
 import { SHEETS } from './columns.js';
 
-export const DATE_ORDERS = ['day-first', 'month-first'];
+const DATE_ORDERS = ['day-first', 'month-first'];
 
 const parsedOrSame = (value) => {
   try {

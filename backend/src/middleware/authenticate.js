@@ -20,7 +20,7 @@ const rowBy = async (db, table, column, value) => {
   return (await db.executeQuery(CompiledQuery.raw(text, [value]))).rows[0];
 };
 
-export const identify = async ({ db, clock }, token) => {
+const identify = async ({ db, clock }, token) => {
   const session =
     typeof token === 'string' && (await rowBy(db, 'sessions', 'tokenHash', digest(token)));
   if (!session || session.expiresAt <= clock.now()) throw problem('unauthenticated');

@@ -14,7 +14,7 @@ import { api } from '../services/api';
 const filled = (params = {}) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
 
-export const recordQuery = (url, { params, live, saved, ...options } = {}) => ({
+const recordQuery = (url, { params, live, saved, ...options } = {}) => ({
   queryKey: [url, filled(params)],
   queryFn: ({ signal }) => api.get(url, { params: filled(params), signal }),
   meta: { live, saved },

@@ -1,6 +1,6 @@
 // Choosing one value, or with `multiple` a list of them.
 
-export const toggled = (values, value) =>
+const toggled = (values, value) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
 
 export const choosing = ({ multiple, value, onChange }) => ({

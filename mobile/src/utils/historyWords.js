@@ -30,6 +30,8 @@ const SENTENCES = {
   'auto-offer-ended': () => 'Auto-offer ended',
   'cancellation-waived': () => 'Cancellation charge waived',
   'risk-cleared': () => 'No longer at risk',
+  'time-off-clash': () => 'The provider marked this time unavailable',
+  'time-off-cleared': () => 'No longer during time off',
 };
 
 export const historySentence = ({ action, details }, timeZone) =>

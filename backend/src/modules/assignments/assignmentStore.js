@@ -58,7 +58,7 @@ export const historyRow = (ctx, job, action, details = {}, { automatic } = {}) =
 });
 
 /** Tells the admins, and each provider who holds or was ever offered the job. */
-export const announceAssignment = async (ctx, job) => {
+const announceAssignment = async (ctx, job) => {
   const offers = await ctx.db
     .selectFrom('offers')
     .select('providerId')

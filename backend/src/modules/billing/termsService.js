@@ -35,7 +35,7 @@ export const findClientBy = async ({ db, agency }, column, value) =>
       .executeTakeFirst(),
   );
 
-export const currentTerms = async (ctx, clientId) =>
+const currentTerms = async (ctx, clientId) =>
   termsFor(await termsOf(ctx, ctx.agency.id), await termsOf(ctx, clientId));
 
 /** A job takes the terms of the moment when it gets its holder, or moves to another client. */

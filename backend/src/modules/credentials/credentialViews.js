@@ -27,7 +27,7 @@ const SHOWN_FIELDS = [
   'createdAt',
 ];
 
-export const userNames = async ({ db }, ids) => {
+const userNames = async ({ db }, ids) => {
   const users = db.selectFrom('users').select(['id', 'name']);
   const byId = indexBy(await whereIn(users, 'id', unique(ids.filter(Boolean))), 'id');
   return (id) => byId.get(id)?.name ?? null;
@@ -73,7 +73,7 @@ export const presentFromRoster = async (ctx, credentials) => {
 };
 
 /** Active providers' credentials that run out within 30 days and have no verified renewal, soonest first. */
-export const expiringCredentials = async (ctx, { providerId, status } = {}) => {
+const expiringCredentials = async (ctx, { providerId, status } = {}) => {
   const catalogue = catalogueOf(ctx.agency);
   const isExpiring = expiringFrom(agencyToday(ctx));
   return (await allProviders(ctx))

@@ -20,7 +20,7 @@ const refuse = (message) => () => {
 };
 
 /** Types `upload` by its content, whatever it is named. Slow, so call it outside a transaction. */
-export const readDocument = async (upload) => {
+const readDocument = async (upload) => {
   const { mime } = (await fileTypeFromBuffer(upload).catch(refuse(WRONG_TYPE_MESSAGE))) ?? {};
   if (HEIC_TYPES.includes(mime)) {
     return readDocument(

@@ -47,7 +47,7 @@ export const linesOf = ({ db }, invoice) =>
     .orderBy('position')
     .execute();
 
-export const receiptIdsOf = (lines) => lines.map(({ receiptId }) => receiptId).filter(Boolean);
+const receiptIdsOf = (lines) => lines.map(({ receiptId }) => receiptId).filter(Boolean);
 
 /** Deletes the receipts of `oldLines` that no line has any more. A copy shares its original's. */
 export const dropUnusedReceipts = async (ctx, oldLines) => {

@@ -11,7 +11,7 @@ import { useClientSuggestions } from '../../../hooks/useSuggestions';
 import AddressFields from '../clients/AddressFields';
 import { pinOf } from './jobValues';
 
-export const siteValues = (site) => ({
+const siteValues = (site) => ({
   address: site.address,
   arrivalNotes: site.arrivalNotes ?? '',
   ...pinOf(site),
