@@ -66,7 +66,7 @@ const scheduling = [
   stop('agenda takers', 'schedule', [UNFILLED], NARROW),
   stop('agenda give job', 'schedule', [UNFILLED, /^Offer or assign/], NARROW),
   stop('free between', 'schedule', ['Filters', 'Free between'], NARROW),
-  stop('go to a date', 'schedule', [/Go to a date$/]),
+  stop('go to a date', 'schedule', [/Go to a date$/], NARROW),
   stop('plan', 'plan'),
   stop('proposal', 'plan', [/, Proposed/, 'Change']),
 ];
@@ -97,6 +97,7 @@ const office = [
   stop('invoice', 'invoices/invoice/:submitted'),
   stop('reject invoice', 'invoices/invoice/:submitted', ['Reject']),
   stop('write invoice', 'invoices/write-invoice?providerId=:ana'),
+  stop('all invoices', 'invoices?status=all'),
   stop('unbilled', 'billing?selected=:hospital'),
   stop('new bill', 'billing/new-bill?:unbilled'),
   stop('bills', 'billing?show=issued&selected=:bill'),
@@ -138,8 +139,9 @@ const providing = [
   stop('add credential', 'credentials/edit-credential'),
   stop('fix credential', 'credentials/edit-credential?id=:rejected'),
   stop('invoices', 'invoices?selected=:paid'),
+  stop('ready to invoice', 'invoices', [], { as: 'mei' }),
   stop('invoice', 'invoices/invoice/:paid'),
-  stop('write invoice', 'invoices/write-invoice?jobs=all'),
+  stop('write invoice', 'invoices/write-invoice?jobs=all', [], { as: 'mei' }),
   stop('expense', 'invoices/write-invoice?jobs=all', ['Add expense']),
   stop('discard an expense', 'invoices/write-invoice', [
     'Add expense',

@@ -32,7 +32,14 @@ const Band = ({ options, back, navigation }) => {
               </Emoji>
             </Touchable>
           )}
-          <Text ref={title} tabIndex={-1} variant="title" heading={1} style={styles.title}>
+          <Text
+            ref={title}
+            tabIndex={-1}
+            variant="title"
+            growsTo={1.4}
+            heading={1}
+            style={styles.title}
+          >
             {options.title}
           </Text>
           <Slot name="band" />

@@ -50,8 +50,10 @@ const TabBar = ({ state, navigation, insets }) => {
     <View role="navigation" style={[styles.side, { paddingTop: insets.top }]}>
       <ScrollView>
         <Stack gap="xs" style={styles.who}>
-          <Text variant="heading">{agency?.name}</Text>
-          <Text variant="small" muted>
+          <Text variant="heading" numberOfLines={2}>
+            {agency?.name}
+          </Text>
+          <Text variant="small" muted numberOfLines={1}>
             {user?.name}
           </Text>
         </Stack>

@@ -1,10 +1,12 @@
 // One line of an invoice or bill: what it is for, booked beside actual time, and its arithmetic.
 import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { formatQuantity, isExtra, LINE_LABELS } from '#domain/billing/lines.js';
 import { isFar } from '#domain/billing/timeFlags.js';
 import { formatFigure } from '#domain/money/amounts.js';
 import { localDate } from '#domain/time/calendar.js';
 import { formatHours, formatInstant, formatSpan } from '#domain/time/format.js';
+import { roomFor } from '../../utils/textSize';
 import Row from '../common/Row';
 import Stack from '../common/Stack';
 import Tag from '../common/Tag';
@@ -39,8 +41,9 @@ const LineDetails = ({ line, timeZone, reference }) => (
         {formatFigure(line.amount)}
       </Text>
     </Row>
-    <Row spread align="flex-start">
-      <Text variant="small" muted>
+    <Row spread wrap align="flex-start" gap="xs">
+      {' '}
+      <Text variant="small" muted style={styles.source}>
         {sourceOf(line, reference)}
       </Text>
       <Row gap="xs">
@@ -66,6 +69,8 @@ const LineDetails = ({ line, timeZone, reference }) => (
     )}
   </Stack>
 );
+
+const styles = StyleSheet.create({ source: { flexGrow: 1, flexBasis: roomFor(150) } });
 
 // The editor redraws hundreds of these at each tick.
 export default memo(LineDetails);

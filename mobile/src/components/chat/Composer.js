@@ -1,6 +1,7 @@
 // Where a message is typed. With a real keyboard Enter sends, and Shift+Enter starts a line.
 import { Platform, StyleSheet } from 'react-native';
 import { MAX_MESSAGE_LENGTH, messageBody } from '#domain/chat/schemas.js';
+import { roomFor } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import { useWide } from '../../utils/useWide';
 import Button from '../common/Button';
@@ -56,7 +57,7 @@ const Composer = ({ text, onChange, onSend, disabled, autoFocus }) => {
 };
 
 const styles = StyleSheet.create({
-  input: { minHeight: theme.size.input, maxHeight: 150 },
+  input: { minHeight: theme.size.input, maxHeight: roomFor(150) },
   send: { minHeight: theme.size.input },
 });
 

@@ -6,8 +6,8 @@ import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
 
-const ActionRow = ({ title, lines = [], tag, divided = true, children }) => (
-  <Row wrap gap="xs" style={divided && styles.divided}>
+const ActionRow = ({ title, lines = [], tag, divided = true, children, ...props }) => (
+  <Row wrap gap="xs" style={divided && styles.divided} {...props}>
     <Stack gap="xs" style={styles.words}>
       <Row wrap>
         <Text variant="strong">{title}</Text>

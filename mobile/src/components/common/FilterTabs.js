@@ -1,37 +1,60 @@
 // Tabs over a list, from `{value, label, count?}`. Those that do not fit scroll sideways on a phone,
 // and wrap where there is likely a mouse.
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { roomFor } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import { useWide } from '../../utils/useWide';
 import Text from './Text';
 import Touchable from './Touchable';
 
-const FilterTabs = ({ label, tabs, value, onChange }) => (
-  <ScrollView
-    horizontal
-    role="tablist"
-    aria-label={label}
-    style={styles.bar}
-    contentContainerStyle={[styles.tabs, useWide() && styles.wrapping]}
-  >
-    {tabs.map((tab) => {
-      const selected = tab.value === value;
-      return (
-        <Touchable
-          key={tab.value}
-          role="tab"
-          aria-selected={selected}
-          onPress={() => onChange(tab.value)}
-          style={[styles.tab, selected && styles.selected]}
-        >
-          <Text variant="label" tone={selected ? 'info' : undefined} muted>
-            {tab.count == null ? tab.label : `${tab.label} (${tab.count})`}
-          </Text>
-        </Touchable>
-      );
-    })}
-  </ScrollView>
-);
+// How much of the tabs before the chosen one stays in view.
+const PEEK = 96;
+
+const FilterTabs = ({ label, tabs, value, onChange }) => {
+  const wide = useWide();
+  const bar = useRef();
+  const [places, setPlaces] = useState({});
+  // A link can arrive on a tab that lies past the edge.
+  const chosenAt = places[value];
+  useEffect(() => {
+    if (chosenAt !== undefined) bar.current.scrollTo({ x: chosenAt - PEEK, animated: false });
+  }, [chosenAt]);
+
+  return (
+    <ScrollView
+      ref={bar}
+      horizontal
+      persistentScrollbar
+      role="tablist"
+      aria-label={label}
+      style={styles.bar}
+      contentContainerStyle={[styles.tabs, wide && styles.wrapping]}
+    >
+      {tabs.map((tab) => {
+        const selected = tab.value === value;
+        return (
+          <Touchable
+            key={tab.value}
+            role="tab"
+            aria-selected={selected}
+            onPress={() => onChange(tab.value)}
+            onLayout={({
+              nativeEvent: {
+                layout: { x },
+              },
+            }) => setPlaces((known) => ({ ...known, [tab.value]: x }))}
+            style={[styles.tab, wide && styles.modest, selected && styles.selected]}
+          >
+            <Text variant="label" tone={selected ? 'info' : undefined} muted>
+              {tab.count == null ? tab.label : `${tab.label} (${tab.count})`}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   bar: {
@@ -51,6 +74,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
+  modest: { maxWidth: roomFor(180) },
   selected: { borderBottomColor: theme.tones.info.solid },
 });
 

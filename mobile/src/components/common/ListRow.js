@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   card: { ...cardSurface, borderWidth: 2, borderColor: 'transparent' },
   flat: { paddingVertical: theme.space.xs },
   selected: { borderColor: theme.tones.info.solid },
-  title: { flexGrow: 1, flexBasis: roomFor(100) },
+  title: { flexGrow: 1, flexBasis: roomFor(130) },
 });
 
 export default ListRow;

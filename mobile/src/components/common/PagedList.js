@@ -7,6 +7,7 @@ import Footer, { columnOf } from './Footer';
 import Loaded from './Loaded';
 import PullToRefresh from './PullToRefresh';
 import Spinner from './Spinner';
+import { NothingToChoose } from './SplitView';
 import VirtualList from './VirtualList';
 
 const idOf = ({ id }) => id;
@@ -30,7 +31,9 @@ const PagedList = ({
         <View style={[columnOf(width), styles.item]}>{renderItem(item, index)}</View>
       )}
       ListHeaderComponent={<View style={[columnOf(width), styles.header]}>{header}</View>}
-      ListEmptyComponent={<Loaded query={list}>{() => empty}</Loaded>}
+      ListEmptyComponent={
+        <Loaded query={list}>{() => <NothingToChoose>{empty}</NothingToChoose>}</Loaded>
+      }
       ListFooterComponent={list.isFetchingNextPage ? <Spinner /> : null}
       onEndReached={list.loadMore}
       onEndReachedThreshold={1}

@@ -1,7 +1,20 @@
 // A list, with the chosen item's `detail` beside it when `selection` (from useSelection) has room.
+import { createContext, useContext, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import theme from '../../utils/theme';
 import EmptyState from './EmptyState';
+
+const SetListEmpty = createContext(() => {});
+
+/** Holds a list's empty state, beside which there is nothing to choose. */
+export const NothingToChoose = ({ children }) => {
+  const setListEmpty = useContext(SetListEmpty);
+  useEffect(() => {
+    setListEmpty(true);
+    return () => setListEmpty(false);
+  }, [setListEmpty]);
+  return children;
+};
 
 const SplitView = ({
   selection: { beside, selectedId },
@@ -10,16 +23,23 @@ const SplitView = ({
   prompt,
   listWidth = 560,
   children,
-}) => (
-  <View style={styles.frame}>
-    <View style={beside ? [styles.list, { maxWidth: listWidth }] : styles.fill}>{children}</View>
-    {beside && (
-      <View key={selectedId} style={[styles.fill, !selectedId && styles.centred]}>
-        {selectedId ? detail(selectedId) : <EmptyState emoji={emoji} title={prompt} />}
+}) => {
+  const [isListEmpty, setListEmpty] = useState(false);
+  return (
+    <View style={styles.frame}>
+      <View style={beside ? [styles.list, { maxWidth: listWidth }] : styles.fill}>
+        <SetListEmpty value={setListEmpty}>{children}</SetListEmpty>
       </View>
-    )}
-  </View>
-);
+      {beside && (
+        <View key={selectedId} style={[styles.fill, !selectedId && styles.centred]}>
+          {selectedId
+            ? detail(selectedId)
+            : !isListEmpty && <EmptyState emoji={emoji} title={prompt} />}
+        </View>
+      )}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row', minHeight: 0 },

@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: theme.space.xs,
     paddingHorizontal: theme.space.sm + theme.space.xs,
+    paddingVertical: theme.space.xs,
     borderRadius: theme.radius.card,
     borderWidth: 1,
     borderColor: theme.tones.neutral.solid,

@@ -1,7 +1,7 @@
 // A labelled text input. `kind` picks the keypad: email, phone, decimal, whole, signed, url or code.
 import { useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { fontSizeOf } from '../../utils/textSize';
+import { fontSizeOf, roomFor } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import Labelled, { boxStyle } from './Labelled';
 
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  tall: { minHeight: 96, paddingVertical: theme.space.sm, textAlignVertical: 'top' },
+  tall: { minHeight: roomFor(96), paddingVertical: theme.space.sm, textAlignVertical: 'top' },
 });
 
 export default TextBox;

@@ -36,11 +36,11 @@ const Summary = ({ bill }) => {
         ]}
       />
       <Row wrap>
-        <PdfButtons small variant="solid" build={() => billDocument(bill)} />
+        <PdfButtons small build={() => billDocument(bill)} />
         {isIssued && (
           <Button
             small
-            variant="plain"
+            variant="outline"
             tone="danger"
             label="Void"
             write={voiding}
@@ -69,6 +69,7 @@ const BillDetail = ({ id }) => {
       {(bill) => (
         <PagedList
           list={query}
+          width="form"
           items={bill.lines}
           keyOf={({ assignmentId, kind }) => assignmentId + kind}
           header={<Summary bill={bill} />}

@@ -9,7 +9,6 @@ import { groupBy } from '#domain/records.js';
 import { countOf } from '#domain/words.js';
 import JobChoice from '../../../components/billing/JobChoice';
 import TotalRow from '../../../components/billing/TotalRow';
-import AboveKeyboard from '../../../components/common/AboveKeyboard';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Columns from '../../../components/common/Columns';
@@ -81,47 +80,46 @@ const NewBill = ({ clientName, periodStart, periodEnd, onCreated }) => {
   );
 
   return (
-    <AboveKeyboard>
-      <PagedList
-        list={period ? preview : { ...preview, data: null }}
-        items={jobs}
-        renderItem={renderJob}
-        header={
-          <>
-            <Card title={clientName}>
-              <Columns min={140}>
-                <Field form={form} name="periodStart" as={WhenBox} label="First day" required />
-                <Field form={form} name="periodEnd" as={WhenBox} label="Last day" required />
-              </Columns>
-              <Field form={form} name="reference" label="Purchase order or reference" />
-            </Card>
-            {doubtful > 0 && (
-              <Notice
-                tone="danger"
-                title={doubts}
-                message="Correct the times, or leave the job for a later bill."
-              />
-            )}
-          </>
-        }
-        empty={
-          <EmptyState
-            emoji="📅"
-            title={error ? error.issues[0].message : 'Nothing unbilled in this period'}
-            message="Choose other days."
-          />
-        }
-        footer={
-          <>
-            <TotalRow
-              label={`Total for ${countOf(included.length, 'job')}`}
-              {...{ total, currency }}
+    <PagedList
+      width="form"
+      list={period ? preview : { ...preview, data: null }}
+      items={jobs}
+      renderItem={renderJob}
+      header={
+        <>
+          <Card title={clientName}>
+            <Columns min={140}>
+              <Field form={form} name="periodStart" as={WhenBox} label="First day" required />
+              <Field form={form} name="periodEnd" as={WhenBox} label="Last day" required />
+            </Columns>
+            <Field form={form} name="reference" label="Purchase order or reference" />
+          </Card>
+          {doubtful > 0 && (
+            <Notice
+              tone="danger"
+              title={doubts}
+              message="Correct the times, or leave the job for a later bill."
             />
-            <Submit form={form} label="Create bill" disabled={!included.length} onPress={create} />
-          </>
-        }
-      />
-    </AboveKeyboard>
+          )}
+        </>
+      }
+      empty={
+        <EmptyState
+          emoji="📅"
+          title={error ? error.issues[0].message : 'Nothing unbilled in this period'}
+          message="Choose other days."
+        />
+      }
+      footer={
+        <>
+          <TotalRow
+            label={`Total for ${countOf(included.length, 'job')}`}
+            {...{ total, currency }}
+          />
+          <Submit form={form} label="Create bill" disabled={!included.length} onPress={create} />
+        </>
+      }
+    />
   );
 };
 

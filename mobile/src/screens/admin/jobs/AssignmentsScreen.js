@@ -7,9 +7,7 @@ import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
 import FilterTabs from '../../../components/common/FilterTabs';
 import PagedList from '../../../components/common/PagedList';
-import Row from '../../../components/common/Row';
 import SplitView from '../../../components/common/SplitView';
-import Stack from '../../../components/common/Stack';
 import Chip from '../../../components/forms/Chip';
 import SearchBox from '../../../components/forms/SearchBox';
 import { useAssignmentCounts, useAssignments } from '../../../hooks/useAssignments';
@@ -45,12 +43,9 @@ const AssignmentsScreen = ({ navigation, route: { params = {} } }) => {
 
   const header = (
     <>
-      <Row>
-        <Stack grow>
-          <SearchBox label="Search jobs" onSearch={setSearch} />
-        </Stack>
+      <SearchBox label="Search jobs" onSearch={setSearch}>
         <Button emoji="＋" label="New" aria-label="New assignment" onPress={create} />
-      </Row>
+      </SearchBox>
       <BoardFilters params={params} onChange={navigation.setParams}>
         {Object.entries(NARROWINGS)
           .filter(([name]) => params[name])

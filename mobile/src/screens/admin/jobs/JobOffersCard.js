@@ -1,8 +1,8 @@
 // Who was offered a job, and how each answered.
 import { formatInstant } from '#domain/time/format.js';
+import ActionRow from '../../../components/common/ActionRow';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
-import ListRow from '../../../components/common/ListRow';
 import Pill from '../../../components/common/Pill';
 import ShowMore from '../../../components/common/ShowMore';
 import { useJobAction } from '../../../hooks/useAssignments';
@@ -17,12 +17,11 @@ const OfferRow = ({ offer }) => {
   });
   const isPending = offer.status === 'pending';
   return (
-    <ListRow
-      flat
+    <ActionRow
       role="group"
       aria-label={`Offer to ${offer.providerName}`}
       title={offer.providerName}
-      aside={<Pill status={offer.status} label={offerProgress(offer)} />}
+      tag={<Pill status={offer.status} label={offerProgress(offer)} />}
       lines={[
         isPending && `Expires ${formatInstant(offer.expiresAt, timeZone)}`,
         offer.declineReason,
@@ -37,10 +36,9 @@ const OfferRow = ({ offer }) => {
           label="Withdraw"
           write={withdraw}
           onPress={() => withdraw.run({ providerId: offer.providerId })}
-          style={{ alignSelf: 'flex-start' }}
         />
       )}
-    </ListRow>
+    </ActionRow>
   );
 };
 

@@ -7,7 +7,6 @@ import EmptyState from '../../../components/common/EmptyState';
 import PagedList from '../../../components/common/PagedList';
 import Row from '../../../components/common/Row';
 import SplitView from '../../../components/common/SplitView';
-import Stack from '../../../components/common/Stack';
 import SearchBox from '../../../components/forms/SearchBox';
 import Select from '../../../components/forms/Select';
 import { useProviders } from '../../../hooks/useProviders';
@@ -35,12 +34,9 @@ const ProvidersScreen = ({ navigation, route: { params = {} } }) => {
 
   const header = (
     <>
-      <Row>
-        <Stack grow>
-          <SearchBox label="Search providers" onSearch={setSearch} />
-        </Stack>
+      <SearchBox label="Search providers" onSearch={setSearch}>
         <InviteButton />
-      </Row>
+      </SearchBox>
       <Row wrap>
         {Object.entries(selects).map(([name, select]) => (
           <Select

@@ -53,6 +53,7 @@ const InvoiceDetail = ({ id, onDeleted }) => {
     return (
       <PagedList
         list={query}
+        width="form"
         items={lines}
         header={<Summary invoice={invoice} />}
         empty={<EmptyState emoji="🧾" title="No lines" message="Edit this draft, or delete it." />}

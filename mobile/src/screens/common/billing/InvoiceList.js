@@ -35,7 +35,7 @@ const InvoiceList = ({ statuses, filters, onStatus, above, tools, renderRow, ...
           <>
             {above}
             <FilterTabs label="Status" tabs={tabs} value={filters.status} onChange={onStatus} />
-            <Row wrap spread>
+            <Row wrap style={{ justifyContent: 'flex-end' }}>
               {tools}
               <Slot name="listTools" list="invoices" filters={filters} />
             </Row>

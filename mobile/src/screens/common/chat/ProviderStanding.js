@@ -19,7 +19,7 @@ const ProviderStanding = ({ thread }) => {
   const { standing, currentJob, nextJob } = useStanding(thread.id).data ?? {};
   const link = (screen, id, variant, words) => (
     <Touchable role="link" style={LINK} onPress={() => navigation.navigate(screen, { id })}>
-      <Text variant={variant} tone="info">
+      <Text variant={variant} tone="info" numberOfLines={1}>
         {words}
       </Text>
     </Touchable>
@@ -27,7 +27,7 @@ const ProviderStanding = ({ thread }) => {
   const jobLink = (job, words) => link('Assignment', job.id, 'small', `${words}: ${job.title}`);
   return (
     <Row wrap spread style={{ rowGap: 0, columnGap: theme.space.md }}>
-      <Row style={{ flexShrink: 1 }}>
+      <Row style={{ flexShrink: 1, maxWidth: '100%' }}>
         {link('Provider', thread.providerId, 'heading', thread.providerName)}
         {!thread.providerActive && <Pill label="Deactivated" tone="neutral" />}
         {thread.providerActive && standing && (

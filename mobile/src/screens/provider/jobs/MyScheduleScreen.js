@@ -123,7 +123,7 @@ const MyScheduleScreen = ({ navigation, route }) => {
       {tab === 'offers' && <Offers list={offers} {...{ groups, header }} />}
       {tab in EMPTY && <Jobs key={tab} when={tab} header={header} />}
       {tab === 'calendar' && (
-        <Page>
+        <Page width="form">
           <Slot name="myCalendar" />
         </Page>
       )}
