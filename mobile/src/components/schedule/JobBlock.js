@@ -4,7 +4,7 @@ import { localTime } from '#domain/time/calendar.js';
 import theme from '../../utils/theme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
-import { BLOCK_HEIGHT } from './geometry';
+import { BLOCK_HEIGHT, GRID_TEXT_GROWTH } from './geometry';
 import { lookOf, spokenJob } from './jobLook';
 
 const JobBlock = ({
@@ -25,7 +25,7 @@ const JobBlock = ({
   const words = {
     variant: 'caption',
     numberOfLines: 1,
-    growsTo: 1.3,
+    growsTo: GRID_TEXT_GROWTH,
     selectable: false,
   };
   return (

@@ -6,7 +6,7 @@ import theme from '../../utils/theme';
 import Text from '../common/Text';
 import Touchable from '../common/Touchable';
 import { hoursOf } from './DayTrack';
-import { labelWidthIn, placeWithin } from './geometry';
+import { GRID_TEXT_GROWTH, labelWidthIn, placeWithin } from './geometry';
 import NowLine from './NowLine';
 
 const HOUR_LABEL_WIDTH = 44;
@@ -27,6 +27,7 @@ const TimelineAxis = ({ axis: { days, hours, now, timeZone, width }, onOpenDay }
               <Text
                 key={start}
                 variant="caption"
+                growsTo={GRID_TEXT_GROWTH}
                 muted
                 style={placeWithin(hours, { start, end: start + step * (end - start) })}
               >
@@ -47,7 +48,12 @@ const TimelineAxis = ({ axis: { days, hours, now, timeZone, width }, onOpenDay }
               onPress={() => onOpenDay(day.date)}
               style={styles.cell}
             >
-              <Text variant="label" center tone={isToday ? 'danger' : undefined}>
+              <Text
+                variant="label"
+                growsTo={GRID_TEXT_GROWTH}
+                center
+                tone={isToday ? 'danger' : undefined}
+              >
                 {isToday ? `Today, ${formatDay(day.date).slice(4)}` : formatDay(day.date)}
               </Text>
             </Touchable>

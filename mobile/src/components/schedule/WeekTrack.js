@@ -4,7 +4,7 @@ import { calendarWithin, describeDay, describeRanges } from '#domain/schedule/da
 import theme from '../../utils/theme';
 import Text from '../common/Text';
 import DayStrip from './DayStrip';
-import { BLOCK_GAP } from './geometry';
+import { BLOCK_GAP, GRID_TEXT_GROWTH } from './geometry';
 import NowLine from './NowLine';
 import { SHADES } from './Shading';
 
@@ -21,7 +21,7 @@ const DayCell = ({ calendar, day, now, timeZone, renderJob }) => {
       {(shade || calendar.elsewhere.length > 0) && (
         <>
           <DayStrip {...{ calendar, day, now }} height={6} />
-          <Text variant="caption" numberOfLines={1} style={styles.hours}>
+          <Text variant="caption" growsTo={GRID_TEXT_GROWTH} numberOfLines={1} style={styles.hours}>
             {shade === 'available'
               ? describeRanges(calendar.available, day, timeZone)
               : describeDay(calendar, day, timeZone)[0]}

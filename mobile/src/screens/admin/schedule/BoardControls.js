@@ -13,6 +13,7 @@ import PeriodStepper from '../../../components/schedule/PeriodStepper';
 import { useBoardChoices, useStandingCounts } from '../../../hooks/useSchedule';
 import { useSession } from '../../../hooks/useSession';
 import { optionsOf, SERVICE_OPTIONS } from '../../../utils/options';
+import { roomFor } from '../../../utils/textSize';
 import FreeBetweenDialog from './FreeBetweenDialog';
 import GoToDateDialog from './GoToDateDialog';
 
@@ -127,7 +128,7 @@ const BoardControls = ({ board: { date, today, period, filters, isFiltered, acti
 
 const styles = StyleSheet.create({
   shrink: { flexShrink: 1 },
-  search: { width: 216 },
+  search: { width: roomFor(216) },
   wholeRow: { width: '100%' },
 });
 

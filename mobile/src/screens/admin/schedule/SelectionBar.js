@@ -7,6 +7,7 @@ import Row from '../../../components/common/Row';
 import Stack from '../../../components/common/Stack';
 import Text from '../../../components/common/Text';
 import { useSession } from '../../../hooks/useSession';
+import { roomFor } from '../../../utils/textSize';
 import theme from '../../../utils/theme';
 
 const takersInWords = (count, isFiltered) => {
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.page,
   },
   selected: { backgroundColor: theme.tones.info.tint },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 240 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: roomFor(240) },
 });
 
 export default SelectionBar;

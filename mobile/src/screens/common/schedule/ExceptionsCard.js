@@ -13,6 +13,7 @@ import Text from '../../../components/common/Text';
 import { useAvailabilityEdit } from '../../../hooks/useAvailability';
 import { useNow } from '../../../hooks/useNow';
 import { useSession } from '../../../hooks/useSession';
+import { roomFor } from '../../../utils/textSize';
 import { BlockDialog } from './BlockDialogs';
 import DaysOffDialog from './DaysOffDialog';
 
@@ -89,6 +90,8 @@ const ExceptionsCard = ({ providerId, blocks }) => {
   );
 };
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: roomFor(130) },
+});
 
 export default ExceptionsCard;
