@@ -8,16 +8,28 @@ const cardKey = ({ id, status, assignment, sentAt, withdrawnReason }) => {
   return assignment.seriesId ? [assignment.seriesId, assignment.seat].join() : id;
 };
 
-/** Takes offers newest first, and gives `{id, isOpen, offers}` in that order, each by date. */
+const urgencyOf = ({ offers: [{ expiresAt, assignment }] }) => expiresAt + assignment.start;
+
+/**
+ * Gives `{id, isOpen, offers}`, each by date. The one to answer soonest leads, so a new offer seldom
+ * moves another's Accept. A lost one keeps its place for as long as it would have been open.
+ */
 export const groupOffers = (offers, now) => {
   const current = offers
     .map((offer) => ({ ...offer, status: offerStatusAt(offer, now) }))
     .map((offer) => ({ ...offer, key: cardKey(offer) }));
-  return [...groupBy(current, 'key')].map(([id, group]) => ({
+  const groups = [...groupBy(current, 'key')].map(([id, group]) => ({
     id,
     isOpen: group[0].status === 'pending',
     offers: group.sort((a, b) => a.assignment.start.localeCompare(b.assignment.start)),
   }));
+  const isOver = ({ offers }) => offers[0].expiresAt <= now;
+  return [
+    ...groups
+      .filter((group) => !isOver(group))
+      .sort((a, b) => urgencyOf(a).localeCompare(urgencyOf(b))),
+    ...groups.filter(isOver),
+  ];
 };
 
 export const whyLost = ({ status, withdrawnReason }) =>

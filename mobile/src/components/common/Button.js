@@ -31,6 +31,7 @@ const Button = ({
   const { color, fill, border } = paletteOf(variant, off ? 'neutral' : tone);
   return (
     <Touchable
+      singleTap={Boolean(write)}
       disabled={off || busy}
       aria-busy={Boolean(busy)}
       style={[

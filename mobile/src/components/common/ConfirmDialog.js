@@ -11,7 +11,7 @@ const ConfirmDialog = ({ title, message, yes, no = 'Go back', tone = 'danger', o
     footer={
       <Row wrap>
         <Button grow label={no} tone="neutral" variant="outline" onPress={() => onAnswer(false)} />
-        <Button grow label={yes} tone={tone} onPress={() => onAnswer(true)} />
+        <Button grow singleTap label={yes} tone={tone} onPress={() => onAnswer(true)} />
       </Row>
     }
   >

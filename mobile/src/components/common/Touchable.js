@@ -1,5 +1,7 @@
 // Anything that can be pressed: it has a role, shows the press, and answers the space bar.
+// With `singleTap`, it ignores the second half of a double tap.
 import { Pressable } from 'react-native';
+import { isSecondTap } from '../../utils/doubleTap';
 
 // A browser does this by itself only for buttons.
 const pressOnSpace = (onPress) => (event) => {
@@ -8,11 +10,11 @@ const pressOnSpace = (onPress) => (event) => {
   onPress();
 };
 
-const Touchable = ({ role = 'button', onPress, disabled, style, ...props }) => (
+const Touchable = ({ role = 'button', onPress, singleTap, disabled, style, ...props }) => (
   <Pressable
     role={role}
     disabled={disabled}
-    onPress={() => onPress()}
+    onPress={(event) => (isSecondTap(event?.nativeEvent) && singleTap) || onPress()}
     onKeyDown={role === 'button' || disabled ? undefined : pressOnSpace(onPress)}
     style={({ pressed }) => [style, pressed && { opacity: 0.7 }]}
     {...props}

@@ -1,13 +1,16 @@
 // The one-time code, a digit to a box.
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
 import { CODE_LENGTH } from '#domain/accounts/policy.js';
 import theme from '../../utils/theme';
 import Labelled from './Labelled';
 
-const CodeBoxes = ({ label, error, onChange }) => {
+const CodeBoxes = ({ label, error, value, onChange }) => {
   const boxes = useRef();
+  useEffect(() => {
+    if (!value) boxes.current.clear();
+  }, [value]);
   // A box takes a whole pasted code, which the library would cut to its first digit.
   const spread = (typed) => {
     const digits = typed.replace(/\D/g, '').slice(-CODE_LENGTH);

@@ -1,4 +1,5 @@
 // Takes the one-time code, and signs in as soon as it is whole.
+import { useEffect } from 'react';
 import { CODE_LENGTH, CODE_MINUTES } from '#domain/accounts/policy.js';
 import { codeCheckSchema } from '#domain/accounts/schemas.js';
 import Button from '../../components/common/Button';
@@ -24,6 +25,11 @@ const CodeScreen = ({ navigation, route }) => {
     defaultValues: { email, code: '' },
     write: useCheckCode(),
   });
+  // Typing over a refused code would send it again at each digit, and use up its tries.
+  const { failure, reset } = form;
+  useEffect(() => {
+    if (failure?.status) reset();
+  }, [failure, reset]);
 
   return (
     <Doorway

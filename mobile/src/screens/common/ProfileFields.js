@@ -1,5 +1,4 @@
 // A person's own details, and for a provider what they offer.
-import { pick } from '#domain/records.js';
 import Choices from '../../components/forms/Choices';
 import Field from '../../components/forms/Field';
 import Select from '../../components/forms/Select';
@@ -16,13 +15,13 @@ const BLANK = {
   travelRadiusKm: '',
 };
 
-export const profileValues = (person) =>
-  Object.fromEntries(
-    Object.entries({ ...BLANK, ...pick(person, Object.keys(BLANK)) }).map(([name, value]) => [
-      name,
-      value ?? BLANK[name],
-    ]),
-  );
+export const profileValues = (person) => ({
+  ...Object.fromEntries(
+    Object.entries(BLANK).map(([name, blank]) => [name, person[name] ?? blank]),
+  ),
+  // Until they give a name, a person is listed under their address.
+  ...(person.name === person.email && { name: '' }),
+});
 
 const ProfileFields = ({ form, isProvider }) => {
   const { agency, currency } = useSession();
@@ -46,6 +45,7 @@ const ProfileFields = ({ form, isProvider }) => {
             name="languages"
             as={Select}
             label="Languages"
+            hint="You are offered only jobs in these languages."
             multiple
             options={languageOptions(agency)}
           />
