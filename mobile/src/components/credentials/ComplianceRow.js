@@ -1,6 +1,7 @@
 // A provider's standing against each requirement. The cells of all rows line up as columns.
 import { StyleSheet } from 'react-native';
 import { STANDINGS } from '../../utils/credentialLook';
+import { roomFor } from '../../utils/textSize';
 import theme from '../../utils/theme';
 import { cardSurface } from '../common/Card';
 import Pill from '../common/Pill';
@@ -41,12 +42,12 @@ const styles = StyleSheet.create({
   cell: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 220,
+    flexBasis: roomFor(220),
     minHeight: theme.size.target,
     gap: theme.space.xs,
     justifyContent: 'center',
   },
-  name: { flexGrow: 0, flexBasis: 180 },
+  name: { flexGrow: 0, flexBasis: roomFor(180) },
 });
 
 export default ComplianceRow;

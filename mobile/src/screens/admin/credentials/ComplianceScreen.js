@@ -16,6 +16,7 @@ import { useCatalogue } from '../../../hooks/useCredentialTypes';
 import { useToday } from '../../../hooks/useNow';
 import { useSession } from '../../../hooks/useSession';
 import { STATE_OPTIONS } from '../../../utils/credentialLook';
+import { roomFor } from '../../../utils/textSize';
 import { languageOptions, optionsFrom } from '../../../utils/options';
 
 const FILTERS = ['date', 'clientId', 'type', 'language', 'state', 'search', 'show'];
@@ -42,10 +43,10 @@ const ComplianceScreen = ({ route, navigation }) => {
   const header = (
     <>
       <Row wrap gap="md" align="flex-end">
-        <Stack style={{ flexGrow: 1, flexBasis: 160 }}>
+        <Stack style={{ flexGrow: 1, flexBasis: roomFor(160) }}>
           <WhenBox required label="Valid on" {...bound('date')} value={filters.date ?? today} />
         </Stack>
-        <Stack style={{ flexGrow: 3, flexBasis: 200 }}>
+        <Stack style={{ flexGrow: 3, flexBasis: roomFor(200) }}>
           <SearchBox
             label="Search providers"
             initial={filters.search}

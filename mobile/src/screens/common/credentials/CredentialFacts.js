@@ -13,6 +13,7 @@ import Text from '../../../components/common/Text';
 import { useToday } from '../../../hooks/useNow';
 import { useSession } from '../../../hooks/useSession';
 import { expiryOf } from '../../../utils/credentialLook';
+import { roomFor } from '../../../utils/textSize';
 import { useWide } from '../../../utils/useWide';
 import DocumentPane from '../documents/DocumentPane';
 import DocumentViewer from '../documents/DocumentViewer';
@@ -66,8 +67,8 @@ const CredentialFacts = ({ credential, children }) => {
 };
 
 const styles = StyleSheet.create({
-  document: { flexGrow: 3, flexShrink: 1, flexBasis: 310 },
-  fields: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  document: { flexGrow: 3, flexShrink: 1, flexBasis: roomFor(310) },
+  fields: { flexGrow: 1, flexShrink: 1, flexBasis: roomFor(300) },
 });
 
 export default CredentialFacts;

@@ -12,6 +12,7 @@ import ThumbnailFrame from '../../../components/documents/ThumbnailFrame';
 import Labelled from '../../../components/forms/Labelled';
 import { pickDocument } from '../../../services/documentPicker';
 import theme from '../../../utils/theme';
+import { roomFor } from '../../../utils/textSize';
 import DocumentLink from './DocumentLink';
 
 const SOURCES = [
@@ -98,7 +99,7 @@ const DocumentField = ({
 const styles = StyleSheet.create({
   source: {
     flexGrow: 1,
-    flexBasis: 72,
+    flexBasis: roomFor(72),
     alignItems: 'center',
     gap: theme.space.xs,
     padding: theme.space.sm,
