@@ -43,10 +43,10 @@ const ComplianceScreen = ({ route, navigation }) => {
   const header = (
     <>
       <Row wrap gap="md" align="flex-end">
-        <Stack style={{ flexGrow: 1, flexBasis: roomFor(160) }}>
+        <Stack style={{ flexGrow: 1, flexShrink: 1, flexBasis: roomFor(160) }}>
           <WhenBox required label="Valid on" {...bound('date')} value={filters.date ?? today} />
         </Stack>
-        <Stack style={{ flexGrow: 3, flexBasis: roomFor(200) }}>
+        <Stack style={{ flexGrow: 3, flexShrink: 1, flexBasis: roomFor(200) }}>
           <SearchBox
             label="Search providers"
             initial={filters.search}
