@@ -81,6 +81,24 @@ test('profile setup asks for a name, and does not pass the e-mail address off as
   await phone.sees('Name is required');
 });
 
+test('a new provider is led to their credentials and hours', async () => {
+  const phone = await open(await newProvider(await newAgency(server)));
+  await phone.press('Start with a credential');
+  await phone.sees('Send for review');
+  await phone.press('Back');
+  await phone.press('Set your hours');
+  await phone.sees('Usual week');
+});
+
+test('Match says who has just returned the job', async () => {
+  const agency = await newAgency(server);
+  const person = await newProvider(agency);
+  const job = await bookedJob(agency, person);
+  await person.post(`/assignments/${job.id}/return`, { reason: 'My car broke down' });
+  const admin = await open(agency, { path: `assignments/job/${job.id}/match` });
+  await admin.within(person.name).sees('Returned this job');
+});
+
 test('the editor says when a required credential is not a listed type', async () => {
   const admin = await open(await newAgency(server), { path: 'assignments/new-job' });
   await admin.fill('Required credential', 'court');

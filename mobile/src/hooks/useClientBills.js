@@ -6,7 +6,8 @@ const UNBILLED_CHANGES = ['clientBill', 'assignment', 'client'];
 
 export const useUnbilled = () => useList('/client-bills/unbilled', { live: UNBILLED_CHANGES });
 
-export const useBills = (params) => useList('/client-bills', { params, live: ['clientBill'] });
+export const useBills = (params) =>
+  useList('/client-bills', { params: { ...params, brief: true }, live: ['clientBill'] });
 
 export const useBill = (id) => useRecord(`/client-bills/${id}`, { live: [`clientBill:${id}`] });
 

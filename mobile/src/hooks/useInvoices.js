@@ -12,7 +12,11 @@ import { useWrite } from './useWrite';
 export const INVOICE_CHANGES = ['invoice', 'assignment'];
 
 export const useInvoices = (params) =>
-  useList('/invoices', { params, live: ['invoice'], saved: !useSession().isAdmin });
+  useList('/invoices', {
+    params: { ...params, brief: true },
+    live: ['invoice'],
+    saved: !useSession().isAdmin,
+  });
 
 export const useInvoiceCounts = () =>
   useRecord('/invoices/counts', { live: ['invoice'], saved: true }).data;

@@ -4,9 +4,9 @@ import { billingProblem } from '#domain/billing/problems.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { totalOf } from '#domain/money/amounts.js';
 import { found } from '#domain/problems.js';
-import { pick, unique } from '#domain/records.js';
+import { groupBy, pick, unique } from '#domain/records.js';
 import { bulkInsert } from '../../db/bulkInsert.js';
-import { newId, pageOf } from '../../db/rows.js';
+import { newId, pageOf, whereIn } from '../../db/rows.js';
 import { markJobs } from '../billing/chargeableJobs.js';
 import { nextNumber } from '../billing/documentNumbers.js';
 import { agencyParty, termsOf } from '../billing/termsService.js';
@@ -21,14 +21,33 @@ export const filteredBills = ({ db, agency }, { status, clientId }) =>
     .$if(Boolean(status), (query) => query.where('clientBills.status', '=', status))
     .$if(Boolean(clientId), (query) => query.where('clientBills.clientId', '=', clientId));
 
-export const listBills = (ctx, query) => pageOf(filteredBills(ctx, query), query, ['id'], 'desc');
+const jobIdsOf = (lines = []) => unique(lines.map(({ assignmentId }) => assignmentId));
+
+export const listBills = async (ctx, query) => {
+  const page = await pageOf(filteredBills(ctx, query), query, ['id'], 'desc');
+  if (query.brief) return page;
+  const rows = await whereIn(
+    ctx.db
+      .selectFrom('clientBillLines')
+      .select(['clientBillId', 'assignmentId'])
+      .orderBy('position'),
+    'clientBillId',
+    page.items.map(({ id }) => id),
+  );
+  const lines = groupBy(rows, 'clientBillId');
+  const items = page.items.map((bill) => ({
+    ...bill,
+    assignmentIds: jobIdsOf(lines.get(bill.id)),
+  }));
+  return { ...page, items };
+};
 
 const findBill = async (ctx, id) =>
   found(await filteredBills(ctx, {}).where('id', '=', id).executeTakeFirst());
 
 const presentBill = (bill, lines) => ({
   ...bill,
-  assignmentIds: unique(lines.map(({ assignmentId }) => assignmentId)),
+  assignmentIds: jobIdsOf(lines),
   lines: lines.map(withFlag),
 });
 

@@ -3,6 +3,7 @@ import { billFilterSchema, billPeriodSchema, newBillSchema } from '#domain/billi
 import { pageQuery } from '#domain/fields.js';
 import { sliceOf } from '../../db/rows.js';
 import { ADMINS } from '../../middleware/authenticate.js';
+import { documentPageQuery } from '../billing/documentPageQuery.js';
 import { createBill, listBills, protectBilledJob, showBill, voidBill } from './billService.js';
 import { listUnbilled, previewBill } from './unbilledService.js';
 
@@ -12,7 +13,7 @@ export const routes = [
     path: '/client-bills',
     summary: "The agency's bills, newest first",
     access: ADMINS,
-    query: billFilterSchema.extend(pageQuery.shape),
+    query: billFilterSchema.extend(documentPageQuery.shape),
     handle: (ctx, { query }) => listBills(ctx, query),
   },
   {

@@ -5,6 +5,9 @@ import { findInvoice, heldJobIds } from './invoiceStore.js';
 
 export { routes } from './invoiceRoutes.js';
 
+const SETTLE_LATER =
+  'Its times and pay can no longer change. Settle any difference on a later invoice.';
+
 /** A draft follows its jobs. Once it is submitted, what they are worth cannot change. */
 const followJob = async (ctx, { before, after }) => {
   if (!after.invoiceId) return;
@@ -14,9 +17,9 @@ const followJob = async (ctx, { before, after }) => {
     const assignmentIds = held.filter((id) => id !== after.id || isChargeable(after));
     await fillDraft(ctx, invoice, { assignmentIds });
   } else if (changesCharge(before, after)) {
-    const remedy = invoice.status === 'submitted' ? ' Reject the invoice first.' : '';
+    const remedy = invoice.status === 'submitted' ? 'Reject the invoice first.' : SETTLE_LATER;
     throw billingProblem('job_on_invoice', {
-      message: `This job is on ${invoice.number}, which is ${invoice.status}.${remedy}`,
+      message: `This job is on ${invoice.number}, which is ${invoice.status}. ${remedy}`,
     });
   }
 };

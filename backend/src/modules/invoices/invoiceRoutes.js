@@ -10,6 +10,7 @@ import { pageQuery } from '#domain/fields.js';
 import { ADMINS, MEMBERS } from '../../middleware/authenticate.js';
 import { NOTHING } from '../../middleware/mountRoute.js';
 import { DOCUMENT_UPLOAD } from '../files/fileStore.js';
+import { documentPageQuery } from '../billing/documentPageQuery.js';
 import {
   copyInvoice,
   createInvoice,
@@ -45,7 +46,7 @@ export const routes = [
     path: '/invoices',
     summary: "The caller's invoices, or for an admin the agency's, newest first",
     access: MEMBERS,
-    query: invoiceFilterSchema.extend(pageQuery.shape),
+    query: invoiceFilterSchema.extend(documentPageQuery.shape),
     handle: (ctx, { query }) => listInvoices(ctx, query),
   },
   {

@@ -2,7 +2,7 @@
 import { LINE_FIELDS } from '#domain/billing/lines.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { found } from '#domain/problems.js';
-import { pick } from '#domain/records.js';
+import { groupBy, pick } from '#domain/records.js';
 import { pageOf, whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { markJobs } from '../billing/chargeableJobs.js';
@@ -25,9 +25,6 @@ export const filteredInvoices = (ctx, { status, providerId }) =>
     .$if(Boolean(status), (query) => query.where('invoices.status', 'in', status))
     .$if(Boolean(providerId), (query) => query.where('invoices.providerId', '=', providerId));
 
-export const listInvoices = (ctx, query) =>
-  pageOf(filteredInvoices(ctx, query), query, ['invoices.id'], 'desc');
-
 export const countInvoices = async (ctx) => {
   const rows = await visibleInvoices(ctx)
     .select((select) => ['status', select.fn.countAll().as('count')])
@@ -39,13 +36,10 @@ export const countInvoices = async (ctx) => {
 export const findInvoice = async (ctx, id) =>
   found(await filteredInvoices(ctx, {}).where('invoices.id', '=', id).executeTakeFirst());
 
-export const linesOf = ({ db }, invoice) =>
-  db
-    .selectFrom('invoiceLines')
-    .selectAll()
-    .where('invoiceId', '=', invoice.id)
-    .orderBy('position')
-    .execute();
+const lineRows = ({ db }) => db.selectFrom('invoiceLines').selectAll().orderBy('position');
+
+export const linesOf = (ctx, invoice) =>
+  lineRows(ctx).where('invoiceId', '=', invoice.id).execute();
 
 const receiptIdsOf = (lines) => lines.map(({ receiptId }) => receiptId).filter(Boolean);
 
@@ -65,16 +59,31 @@ export const copyOf = ({ db }, invoice) =>
     .where('copiedFromId', '=', invoice.id)
     .executeTakeFirst();
 
+const presentLines = async (ctx, lines) => {
+  const fileOf = await describeFiles(ctx, receiptIdsOf(lines));
+  return lines.map((line) => ({
+    ...withFlag(pick(line, ['id', 'invoiceId', ...LINE_FIELDS])),
+    receipt: fileOf(line.receiptId),
+  }));
+};
+
+export const listInvoices = async (ctx, query) => {
+  const page = await pageOf(filteredInvoices(ctx, query), query, ['invoices.id'], 'desc');
+  if (query.brief) return page;
+  const ids = page.items.map(({ id }) => id);
+  const rows = await whereIn(lineRows(ctx), 'invoiceId', ids);
+  const lines = groupBy(await presentLines(ctx, rows), 'invoiceId');
+  return {
+    ...page,
+    items: page.items.map((item) => ({ ...item, lines: lines.get(item.id) ?? [] })),
+  };
+};
+
 export const showInvoice = async (ctx, id) => {
   const invoice = await findInvoice(ctx, id);
-  const lines = await linesOf(ctx, invoice);
-  const fileOf = await describeFiles(ctx, receiptIdsOf(lines));
   return {
     ...invoice,
-    lines: lines.map((line) => ({
-      ...withFlag(pick(line, ['id', 'invoiceId', ...LINE_FIELDS])),
-      receipt: fileOf(line.receiptId),
-    })),
+    lines: await presentLines(ctx, await linesOf(ctx, invoice)),
     copiedTo: (invoice.status === 'rejected' && (await copyOf(ctx, invoice))) || null,
   };
 };

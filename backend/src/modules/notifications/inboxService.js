@@ -1,6 +1,7 @@
 // Reading the inbox, and marking it seen.
 import { remindersFor, MAX_REMINDERS } from '#domain/notifications/reminders.js';
-import { pageOf } from '../../db/rows.js';
+import { indexBy } from '#domain/records.js';
+import { pageOf, whereIn } from '../../db/rows.js';
 
 export const NOTIFICATION_FIELDS = [
   'id',
@@ -22,13 +23,26 @@ export const countUnread = async ({ db, user }) => {
   return { unread: Number(unread) };
 };
 
+// Each provider numbers their own invoices, and a push names nobody, so the inbox says whose it is.
+const withAuthors = async ({ db }, items) => {
+  const invoices = db
+    .selectFrom('invoices')
+    .innerJoin('users', 'users.id', 'invoices.providerId')
+    .select(['invoices.id', 'users.name']);
+  const submitted = items.filter(({ kind }) => kind === 'invoice-submitted');
+  const ids = submitted.map(({ record }) => record.id);
+  const authors = indexBy(await whereIn(invoices, 'invoices.id', ids), 'id');
+  return items.map((item) => ({ ...item, from: authors.get(item.record?.id)?.name }));
+};
+
 export const listNotifications = async (ctx, { unread, ...page }) => {
   const inbox = ctx.db
     .selectFrom('notifications')
     .select(NOTIFICATION_FIELDS)
     .where('userId', '=', ctx.user.id)
     .$if(Boolean(unread), (query) => query.where('seenAt', 'is', null));
-  return { ...(await pageOf(inbox, page, ['id'], 'desc')), ...(await countUnread(ctx)) };
+  const { items, nextCursor } = await pageOf(inbox, page, ['id'], 'desc');
+  return { items: await withAuthors(ctx, items), nextCursor, ...(await countUnread(ctx)) };
 };
 
 /** Marks the caller's notifications that `narrow` selects, which also calls off their e-mail. */

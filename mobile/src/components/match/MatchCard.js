@@ -9,6 +9,15 @@ import Text from '../common/Text';
 import Toggle from '../forms/Toggle';
 import MatchFacts from './MatchFacts';
 
+const LastOffer = ({ offer }) =>
+  offer.withdrawnReason === 'returned' ? (
+    <Pill tone="warning" label="Returned this job" />
+  ) : (
+    !offer.direct && (
+      <Pill status={offer.status} label={`Offer ${offerProgress(offer).toLowerCase()}`} />
+    )
+  );
+
 const MatchCard = ({ match, ticked, onTick, children, ...facts }) => (
   <Card role="group" aria-label={match.name} style={{ gap: 8 }}>
     <Row wrap>
@@ -19,12 +28,7 @@ const MatchCard = ({ match, ticked, onTick, children, ...facts }) => (
           <Text variant="strong">{match.name}</Text>
         )}
       </Stack>
-      {match.offer && !match.offer.direct && (
-        <Pill
-          status={match.offer.status}
-          label={`Offer ${offerProgress(match.offer).toLowerCase()}`}
-        />
-      )}
+      {match.offer && <LastOffer offer={match.offer} />}
       <Pill
         label={match.eligible ? 'Eligible' : 'Not eligible'}
         tone={match.eligible ? 'success' : 'neutral'}

@@ -66,7 +66,10 @@ const InboxScreen = () => {
         <ListRow
           emoji={EMOJI_BY_KIND[item.kind] ?? EMOJI_BY_RECORD[item.record?.kind] ?? '🔔'}
           title={item.message}
-          lines={[`Sent ${formatInstant(item.createdAt, timeZone)}`]}
+          lines={[
+            item.from && `From ${item.from}`,
+            `Sent ${formatInstant(item.createdAt, timeZone)}`,
+          ]}
           aside={!item.seenAt && <Pill label="New" tone="info" />}
           onPress={item.record || !item.seenAt ? () => open(item) : undefined}
         />

@@ -18,6 +18,7 @@ import { useSelection } from '../../../hooks/useSelection';
 import { useSession } from '../../../hooks/useSession';
 import { groupOffers, whyLost } from '../../../utils/offerGroups';
 import Slot from '../../common/Slot';
+import NoOffers from './NoOffers';
 import OfferCard from './OfferCard';
 import ProviderJob from './ProviderJob';
 
@@ -47,13 +48,7 @@ const Offers = ({ list, groups, header }) => {
       renderItem={({ id, isOpen, offers }) =>
         isOpen ? <OfferCard key={id} offers={offers} /> : <LostOffer offers={offers} />
       }
-      empty={
-        <EmptyState
-          emoji="📭"
-          title="No offers right now"
-          message="New ones appear here at once. Keeping your availability up to date brings more."
-        />
-      }
+      empty={<NoOffers />}
     />
   );
 };
