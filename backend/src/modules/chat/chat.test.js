@@ -67,6 +67,20 @@ test('a message reaches every admin, each with their own unread count', async ()
   expect((await colleague.get('/threads?unread=true&search=provider')).items).toHaveLength(1);
 });
 
+test("a colleague's unread messages do not silence the provider's reply", async () => {
+  const colleague = await signIn(server);
+  const { id } = await colleague.post(
+    '/invites/redeem',
+    await admin.post('/invites', { role: 'admin' }),
+  );
+  const [asker, answerer] = [await connect(admin), await connect(provider)];
+  await say(asker, 'Are you on your way?');
+  expect(server.pushesTo({ id })).toEqual([]);
+  await say(answerer, 'Stuck in traffic');
+  await say(answerer, 'Twenty minutes');
+  expect(server.pushesTo({ id })).toMatchObject([{ kind: 'message' }]);
+});
+
 test('a connected admin hears a provider who joins later', async () => {
   const listener = await connect(admin);
   const newcomer = await newProvider(admin);

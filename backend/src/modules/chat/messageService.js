@@ -49,10 +49,22 @@ const countAsUnread = async (ctx, thread) => {
   return readers;
 };
 
-// One push for a run of messages from the other side. The unread count is their stored record.
-const pushFirstUnread = (ctx, thread, message, readers) => {
+const sideOf = (thread, userId) => (userId === thread.providerId ? 'provider' : 'agency');
+
+const lastSideToWrite = async (ctx, thread) => {
+  const last = await messageRows(ctx, thread.id)
+    .where('sequence', '=', thread.lastSequence)
+    .executeTakeFirst();
+  return last && sideOf(thread, last.senderId);
+};
+
+// One push for a run of unread messages from the other side. The count alone cannot tell where a run
+// starts, since an admin's count takes in what colleagues wrote.
+const pushFirstUnread = async (ctx, thread, message, readers) => {
+  const side = sideOf(thread, message.senderId);
+  const continuesRun = side === (await lastSideToWrite(ctx, thread));
   for (const { userId, unread } of readers) {
-    if (unread > 1 || (isAdmin(ctx) && userId !== thread.providerId)) continue;
+    if (sideOf(thread, userId) === side || (continuesRun && unread > 1)) continue;
     ctx.afterCommit(() =>
       ctx.gateways.push.send(userId, {
         id: message.id,
@@ -99,6 +111,6 @@ export const sendMessage = async (ctx, { threadId, clientId, body, assignmentId 
   // The admins' room too: one who connected while the thread was being made is not in its room.
   const rooms = [threadRoom(threadId), adminsRoom(thread.agencyId)];
   ctx.afterCommit(() => ctx.live.emit('emit', rooms, 'message:new', message));
-  pushFirstUnread(ctx, thread, message, await countAsUnread(ctx, thread));
+  await pushFirstUnread(ctx, thread, message, await countAsUnread(ctx, thread));
   return message;
 };
