@@ -33,7 +33,7 @@ const CONCERNS = [
   {
     kind: 'time-off',
     applies: (job, now) => isBooked(job) && job.duringTimeOff && job.end > now,
-    message: () => 'The provider has since marked this time unavailable',
+    message: () => 'The provider has marked this time unavailable',
   },
   { kind: 'returned', applies: leftOpen('returned'), message: () => 'Returned by the provider' },
   {

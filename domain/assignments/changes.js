@@ -12,12 +12,14 @@ export const changesTerms = touches(TERMS);
 export const changesTime = touches(['start', 'end']);
 export const needsAcknowledging = touches([...TERMS, ...WORK]);
 
-/** Clears all that waits on a provider's hold on a job. */
-export const NO_HOLD_FLAGS = {
+/** Clears what only matters while the work is still to be done. */
+export const NO_WARNINGS = {
   awaitingAcknowledgement: false,
   atRiskReason: null,
   atRiskProviderReason: null,
-  correctionRequest: null,
 };
+
+/** Clears all that waits on a provider's hold on a job. */
+export const NO_HOLD_FLAGS = { ...NO_WARNINGS, correctionRequest: null };
 
 export const NO_HOLDER = { ...NO_HOLD_FLAGS, providerId: null, acceptedAt: null };

@@ -47,16 +47,22 @@ export const timesOnDate = ({ start, end }, date, timeZone) => {
   return inOrder(times, date);
 };
 
+/** A due date keeps its distance from the job's day. */
+const dueDateMoved = ({ dueOn }, fromDate, toDate) =>
+  dueOn && { dueOn: addDays(dueOn, daysBetween(fromDate, toDate)) };
+
 /** What the `changes` to `edited` mean for another seat or date. A time that was not changed stays its own. */
 export const carriedOver = (other, edited, changes, timeZone) => {
-  const shared = Object.fromEntries(
-    Object.entries(changes).filter(
-      ([name]) => other.seat === edited.seat || !SEAT_FIELDS.includes(name),
-    ),
+  const dayOf = ({ start }) => localDate(start, timeZone);
+  const carried = Object.entries(changes).filter(
+    ([name]) => other.seat === edited.seat || !SEAT_FIELDS.includes(name),
   );
+  const shared = {
+    ...Object.fromEntries(carried),
+    ...dueDateMoved(changes, dayOf(edited), dayOf(other)),
+  };
   if (!changesTime(changes)) return shared;
   const times = pick({ ...edited, ...changes }, ['start', 'end']);
-  const dayOf = ({ start }) => localDate(start, timeZone);
   const date = addDays(dayOf(other), daysBetween(dayOf(edited), dayOf(times)));
   const theirs = date === dayOf(times) ? times : timesOnDate(times, date, timeZone);
   const moved = pick(theirs, Object.keys(changes));
@@ -78,10 +84,12 @@ export const seriesDates = (firstDate, { weekdays, until, skipDates }) => {
 };
 
 export const expandBooking = ({ extraSeats = [], repeat, ...job }, timeZone, newId) => {
+  const firstDate = localDate(job.start, timeZone);
   const occurrences = repeat
-    ? seriesDates(localDate(job.start, timeZone), repeat).map((date) =>
-        timesOnDate(job, date, timeZone),
-      )
+    ? seriesDates(firstDate, repeat).map((date) => ({
+        ...timesOnDate(job, date, timeZone),
+        ...dueDateMoved(job, firstDate, date),
+      }))
     : [{}];
   const seats = [{}, ...extraSeats.map((seat) => ({ seatLabel: null, ...seat }))];
   if (occurrences.length * seats.length > MAX_BOOKING_ASSIGNMENTS) {

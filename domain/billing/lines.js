@@ -34,7 +34,14 @@ export const workedHours = ({ checkInAt, checkOutAt }) =>
 
 export const isChargeable = (job) => job.status === 'completed' || job.cancellationBillable;
 
-const CHARGE_FIELDS = ['checkInAt', 'checkOutAt', 'cancellationBillable', 'payRate', 'billRate'];
+const CHARGE_FIELDS = [
+  'checkInAt',
+  'checkOutAt',
+  'noShow',
+  'cancellationBillable',
+  'payRate',
+  'billRate',
+];
 export const changesCharge = (before, after) =>
   CHARGE_FIELDS.some((name) => before[name] !== after[name]);
 

@@ -17,6 +17,7 @@ const ASSIGNMENT_EVENTS = {
   'nobody-left': 'Auto-offer has nobody left to ask',
   'at-risk': 'At risk',
   'risk-cleared': 'No longer at risk',
+  'time-off-clash': 'Time off overlaps a job that is still booked',
   'correction-requested': 'Time correction requested',
   'correction-declined': 'Time correction declined',
   'times-set': 'Times corrected',

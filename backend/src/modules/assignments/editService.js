@@ -88,6 +88,8 @@ const checkAndTellHolder = async (ctx, providerId, jobs, moved) => {
     clashesElsewhere ? 'changed-with-clash' : 'changed',
     jobs,
   );
+  if (moved.length)
+    await ctx.emit('bookings.moved', { providerId, assignmentIds: moved.map(({ id }) => id) });
 };
 
 const followUp = async (ctx, edits) => {

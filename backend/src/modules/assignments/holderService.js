@@ -1,6 +1,6 @@
 // What happens once a provider holds a job: returning it, working it, and correcting its times.
 import { canCheckIn, returnSchemaFor } from '#domain/assignments/holding.js';
-import { NO_HOLDER } from '#domain/assignments/changes.js';
+import { NO_HOLD_FLAGS, NO_HOLDER, NO_WARNINGS } from '#domain/assignments/changes.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { isHeldBy, statusAfter } from '#domain/assignments/states.js';
 import { parseFields } from '#domain/fields.js';
@@ -73,7 +73,7 @@ export const checkOut = async (ctx, id, { noShow }) => {
       status: statusAfter(job, 'checkOut'),
       checkOutAt: wholeMinute(ctx.now),
       noShow,
-      awaitingAcknowledgement: false,
+      ...NO_WARNINGS,
     },
     { action: 'checked-out', details: { noShow } },
   );
@@ -114,8 +114,7 @@ export const setWorkedTimes = async (ctx, id, times) => {
     checkInAt: times.checkInAt,
     checkOutAt: times.checkOutAt,
     noShow: times.noShow ?? job.noShow,
-    correctionRequest: null,
-    awaitingAcknowledgement: false,
+    ...NO_HOLD_FLAGS,
   };
   await changeAssignment(ctx, job, changes, { action: 'times-set', details: times });
   await notifyAboutJobs(ctx, [job.providerId], 'times-set', [job]);

@@ -1,5 +1,5 @@
-import { settleTimeOff } from './timeOffService.js';
+import { flagMovedJobs, settleTimeOff } from './timeOffService.js';
 
 export { routes } from './availabilityRoutes.js';
 
-export const listeners = { 'assignment.changed': settleTimeOff };
+export const listeners = { 'assignment.changed': settleTimeOff, 'bookings.moved': flagMovedJobs };

@@ -1,12 +1,11 @@
 // Keeps each booked job's `duringTimeOff` flag true, and warns both sides when it is raised.
 import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
-
-import { fallsInTimeOff, timeOffMessage } from '#domain/availability/timeOff.js';
+import { fallsInTimeOff } from '#domain/availability/timeOff.js';
 import { pick } from '#domain/records.js';
 import { addHours } from '#domain/time/instants.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import { assignmentRows, changeAssignment } from '../assignments/assignmentStore.js';
-import { notify } from '../notifications/notificationService.js';
+import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { blocksFrom } from './availabilityQueries.js';
 
 // Someone who has checked in is there, and may well tap "busy" for that very reason.
@@ -23,32 +22,39 @@ const summarise = (job) => pick(job, ['id', 'reference', 'title', 'start', 'end'
 export const jobsInTimeOff = async (ctx, providerId) =>
   (await comingJobs(ctx, providerId).where('duringTimeOff', '=', true).execute()).map(summarise);
 
-/**
- * Returns the jobs that this change of blocks put in time off. A job that was taken while its time
- * was already marked unavailable is a choice that both sides confirmed, and is left unflagged.
- */
-export const flagJobsInTimeOff = async (ctx, providerId, before, after) => {
-  const { timeZone } = ctx.agency;
+/** Returns the jobs that it flagged. Only one that `isUnagreed` can be, though a flag that is up stays so. */
+const flagJobs = async (ctx, providerId, blocks, isUnagreed) => {
   const raised = [];
   for (const job of await comingJobs(ctx, providerId).execute()) {
     const duringTimeOff =
-      fallsInTimeOff(job, after, timeZone) &&
-      (job.duringTimeOff || !fallsInTimeOff(job, before, timeZone));
+      fallsInTimeOff(job, blocks, ctx.agency.timeZone) && (job.duringTimeOff || isUnagreed(job));
     if (duringTimeOff === job.duringTimeOff) continue;
     const action = duringTimeOff ? 'time-off-clash' : 'time-off-cleared';
     await changeAssignment(ctx, job, { duringTimeOff }, { action });
     if (duringTimeOff) raised.push(job);
   }
-  if (raised.length) {
-    await notify(ctx, [providerId, ...(await activeAdminIds(ctx))], {
-      kind: 'time-off-clash',
-      message: timeOffMessage(raised, timeZone),
-      assignmentId: raised[0].id,
-      record: { kind: 'assignment', id: raised[0].id },
-    });
-  }
+  if (raised.length)
+    await notifyAboutJobs(
+      ctx,
+      [providerId, ...(await activeAdminIds(ctx))],
+      'time-off-clash',
+      raised,
+    );
   return raised.map(summarise);
 };
+
+/**
+ * Returns the jobs that this change of blocks put in time off. A job that was taken while its time
+ * was already marked unavailable is a choice that both sides confirmed, and is left unflagged.
+ */
+export const flagJobsInTimeOff = (ctx, providerId, before, after) =>
+  flagJobs(ctx, providerId, after, (job) => !fallsInTimeOff(job, before, ctx.agency.timeZone));
+
+/** Nobody has confirmed a job's new time against its holder's time off. */
+export const flagMovedJobs = async (ctx, { providerId, assignmentIds }) =>
+  flagJobs(ctx, providerId, await blocksFrom(ctx, providerId), ({ id }) =>
+    assignmentIds.includes(id),
+  );
 
 /** Lowers the flag of a job that has moved out of the time off, or away from its holder. */
 export const settleTimeOff = async (ctx, { before, after }) => {
