@@ -105,6 +105,17 @@ export const money = (label) => decimal(label).transform(formatAmount);
 
 export const flag = (label) => z.boolean(`${label} must be true or false`);
 
+export const version = wholeNumber('Version', 0, 2 ** 31 - 1);
+
+/** A run of local days, both included, with the schema's `other` fields. */
+export const periodSchema = (other) =>
+  z
+    .object({ ...other, periodStart: date('First day'), periodEnd: date('Last day') })
+    .refine(({ periodStart, periodEnd }) => periodStart <= periodEnd, {
+      path: ['periodEnd'],
+      message: 'Last day cannot be before the first day',
+    });
+
 /** For query strings: `a,b` as a list. */
 export const commaList = (item) =>
   z.preprocess(

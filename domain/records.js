@@ -28,3 +28,10 @@ export const differences = (record, changes) =>
         value !== undefined && JSON.stringify(value) !== JSON.stringify(record[name]),
     ),
   );
+
+/** The distinct values that `records` have under `name`, leaving out the empty ones. */
+export const valuesOf = (records, name) =>
+  unique(records.map((record) => record[name]).filter(Boolean));
+
+/** Ties go to the earlier id, as they do in the database's lists. */
+export const byStart = (a, b) => ((a.start === b.start ? a.id < b.id : a.start < b.start) ? -1 : 1);

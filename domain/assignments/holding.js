@@ -1,6 +1,7 @@
 // Returning a job, and arriving at it.
 import { z } from 'zod';
 import { optional, text } from '../fields.js';
+import { fieldProblem } from '../problems.js';
 import { addHours, addMinutes } from '../time/instants.js';
 
 const LATE_RETURN_HOURS = 24;
@@ -23,3 +24,7 @@ export const returnSchemaFor = (job, now) =>
 
 export const checkInOpensAt = (job) => addMinutes(job.start, -CHECK_IN_MINUTES_EARLY);
 export const canCheckIn = (job, now) => checkInOpensAt(job) <= now;
+
+export const refuseFutureWork = ({ checkInAt }, now) => {
+  if (checkInAt > now) throw fieldProblem({ checkInAt: 'Check-in cannot be in the future' });
+};

@@ -32,6 +32,12 @@ export const offerStatusAt = ({ status, expiresAt }, now) =>
 
 export const isOfferOpen = (offer, now) => offerStatusAt(offer, now) === 'pending';
 
+// An offer that closed because the job changed, or went to someone else, was no refusal.
+const NO_REFUSAL = ['changed', 'taken', 'ineligible'];
+
+/** Whether a provider may be suggested for a job, given their latest offer of it, if any. */
+export const mayAskAgain = (offer) => !offer || NO_REFUSAL.includes(offer.withdrawnReason);
+
 export const checkOfferable = (job, pendingCount, now) => {
   statusAfter(job, 'offer');
   if (hasStarted(job, now)) throw dispatchProblem('already_started');

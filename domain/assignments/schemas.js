@@ -13,6 +13,7 @@ import {
   pageQuery,
   recordId,
   text,
+  version,
   wholeNumber,
 } from '../fields.js';
 import { unique } from '../records.js';
@@ -107,8 +108,6 @@ export const bookingSchema = assignmentSchema.safeExtend({
   extraSeats: listOf('Extra seats', seatSchema, { max: MAX_TEAM_SEATS - 1 }).optional(),
   repeat: optional(repeatSchema),
 });
-
-const version = wholeNumber('Version', 0, 2 ** 31 - 1);
 
 /** Whether an action is for this date alone, or for the later dates of its series too. */
 export const datesSchema = z.object({ dates: oneOf('Dates', ['this', 'later']).default('this') });

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import {
   commaList,
-  date,
   decimal,
   flag,
   listOf,
   money,
   oneOf,
   optional,
+  periodSchema,
   recordId,
   text,
   wholeNumber,
@@ -61,16 +61,7 @@ export const reviewSchema = z
     message: 'Reason is required',
   });
 
-export const billPeriodSchema = z
-  .object({
-    clientName: text('Client'),
-    periodStart: date('First day'),
-    periodEnd: date('Last day'),
-  })
-  .refine(({ periodStart, periodEnd }) => periodStart <= periodEnd, {
-    path: ['periodEnd'],
-    message: 'Last day cannot be before the first day',
-  });
+export const billPeriodSchema = periodSchema({ clientName: text('Client') });
 
 export const newBillSchema = billPeriodSchema.safeExtend({
   reference: optional(text('Purchase order or reference', 100)),

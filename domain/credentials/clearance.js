@@ -6,6 +6,19 @@ import { formatDate } from '../time/format.js';
 import { catalogueOf } from './catalogue.js';
 import { STATE_NAMES } from './states.js';
 
+/** As much of a credential as clearance reads. */
+export const CLEARANCE_FIELDS = [
+  'id',
+  'providerId',
+  'typeKey',
+  'language',
+  'state',
+  'status',
+  'verifiedAt',
+  'issuedOn',
+  'expiresOn',
+];
+
 /** In place of a state, where the question is not about one job. */
 const ANY_STATE = '*';
 

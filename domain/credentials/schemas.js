@@ -1,5 +1,15 @@
 import { z } from 'zod';
-import { date, flag, listOf, oneOf, optional, recordId, text, wholeNumber } from '../fields.js';
+import {
+  date,
+  flag,
+  listOf,
+  oneOf,
+  optional,
+  periodSchema,
+  recordId,
+  text,
+  version,
+} from '../fields.js';
 import { findState } from './states.js';
 
 export const CREDENTIAL_STATUSES = ['pending', 'verified', 'rejected', 'expired'];
@@ -51,7 +61,6 @@ export const credentialSchemaFor = (catalogue) =>
       refuse('expiresOn', 'Expiry date cannot be before the issue date');
   });
 
-const version = wholeNumber('Version', 0, 2 ** 31 - 1);
 const method = oneOf('How it was checked', Object.keys(REVIEW_METHODS));
 
 export const renewalSchema = credentialSchema.partial();
@@ -91,13 +100,4 @@ export const complianceFilters = z.object({
   show: oneOf('Show', ['all', 'gaps', 'cleared']).default('all'),
 });
 
-export const reportSchema = z
-  .object({
-    clientId: recordId('Client'),
-    periodStart: date('First day'),
-    periodEnd: date('Last day'),
-  })
-  .refine(({ periodStart, periodEnd }) => periodStart <= periodEnd, {
-    path: ['periodEnd'],
-    message: 'Last day cannot be before the first day',
-  });
+export const reportSchema = periodSchema({ clientId: recordId('Client') });

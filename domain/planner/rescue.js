@@ -1,4 +1,5 @@
 // When nobody is free for a job: the shortest chain of moves of accepted jobs that frees someone.
+import { hasStarted } from '../assignments/offers.js';
 import { compareFits } from '../matching/ranking.js';
 import { overlaps } from '../time/ranges.js';
 import { MAX_RESCUE_MOVES } from './limits.js';
@@ -60,3 +61,6 @@ export const findRescue = async (seat, providers, loadMovable, pause) => {
   }
   return null;
 };
+
+/** Whether a rescue may take this job from its holder. */
+export const isMovable = (job, now) => job.status === 'accepted' && !hasStarted(job, now);

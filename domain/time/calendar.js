@@ -22,6 +22,8 @@ const wallClock = (instant, timeZone) => {
 export const localDate = (instant, timeZone) => wallClock(instant, timeZone).slice(0, 10);
 export const localTime = (instant, timeZone) => wallClock(instant, timeZone).slice(11, 16);
 
+export const agencyToday = ({ now, agency }) => localDate(now, agency.timeZone);
+
 /** In milliseconds. A time that happens twice means the first; a skipped one moves forward. */
 export const localMs = (date, time, timeZone) => {
   const wall = toMs(`${date}T${time}:00Z`);

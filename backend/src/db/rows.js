@@ -11,7 +11,7 @@ const CHUNK_SIZE = 400;
 export const inChunks = async (items, run, size = CHUNK_SIZE) => {
   const results = [];
   for (let from = 0; from < items.length; from += size) {
-    results.push(await run(items.slice(from, from + size)));
+    results.push(await run(items.slice(from, from + size), from));
   }
   return results.flat();
 };
@@ -63,3 +63,13 @@ export const sliceOf = (list, { limit, cursor = '0' }) => {
 /** A case-blind "contains" on a column that holds `searchKey` text. */
 export const contains = (column, words) =>
   sql`${sql.ref(column)} like ${`%${words.replace(/[!%_]/g, '!$&')}%`} escape '!'`;
+
+const counted = (query) => query.clearSelect().select(({ fn }) => fn.countAll().as('count'));
+
+export const countRows = async (query) => (await counted(query).executeTakeFirstOrThrow()).count;
+
+/** How many rows have each value of `column`, as an object. A value that none has is left out. */
+export const countsBy = async (query, column) => {
+  const rows = await counted(query).select(column).groupBy(column).execute();
+  return Object.fromEntries(rows.map((row) => [row[column], row.count]));
+};

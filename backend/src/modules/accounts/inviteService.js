@@ -61,19 +61,16 @@ export const revokeAdminInvites = async (ctx) => {
   for (const { code } of revoked) ctx.announce('invite', code);
 };
 
-export const listOpenInvites = ({ db, agency, now }, page) =>
-  pageOf(
-    db
-      .selectFrom('invites')
-      .selectAll()
-      .where('agencyId', '=', agency.id)
-      .where('expiresAt', '>', now)
-      .where('usedBy', 'is', null)
-      .where('revokedAt', 'is', null),
-    page,
-    ['expiresAt', 'code'],
-    'desc',
-  );
+export const openInvites = ({ db, agency, now }) =>
+  db
+    .selectFrom('invites')
+    .where('agencyId', '=', agency.id)
+    .where('expiresAt', '>', now)
+    .where('usedBy', 'is', null)
+    .where('revokedAt', 'is', null);
+
+export const listOpenInvites = (ctx, page) =>
+  pageOf(openInvites(ctx).selectAll(), page, ['expiresAt', 'code'], 'desc');
 
 export const revokeInvite = async (ctx, code) => {
   const invite = await ctx.db

@@ -1,18 +1,14 @@
 import { concernsAbout, STARTING_SOON_HOURS } from '#domain/assignments/attention.js';
-import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
 import { BOOKED_STATUSES, STATUSES, UNFILLED_STATUSES } from '#domain/assignments/states.js';
 import { searchKey } from '#domain/fields.js';
-import { indexBy } from '#domain/records.js';
+import { byStart, indexBy } from '#domain/records.js';
 import { addDays, startOfDay } from '#domain/time/calendar.js';
 import { addHours } from '#domain/time/instants.js';
-import { contains, pageOf, sliceOf } from '../../db/rows.js';
+import { contains, countsBy, pageOf, sliceOf } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { assignmentRows, findAssignment } from './assignmentStore.js';
 import { presentAssignments } from './assignmentViews.js';
-
-// The bound on `start` lets an index serve a question about `end`.
-const endingAfter = (query, instant) =>
-  query.where('end', '>', instant).where('start', '>', addHours(instant, -24 * MAX_JOB_DAYS));
+import { endingAfter } from './jobSpans.js';
 
 const offeredTo = ({ db, user }) =>
   db.selectFrom('offers').select('assignmentId').where('providerId', '=', user.id);
@@ -38,7 +34,7 @@ const visibleRows = (ctx, { when, providerId, clientId, seriesId, search }) => {
   if (!isAdmin(ctx))
     return when ? ownSchedule(ctx, rows, when) : rows.where('id', 'in', offeredTo(ctx));
   return rows
-    .$if(when === 'upcoming', (query) => endingAfter(query, ctx.now))
+    .$if(when === 'upcoming', endingAfter(ctx.now))
     .$if(when === 'past', (query) => query.where('start', '<', ctx.now).where('end', '<=', ctx.now))
     .$if(Boolean(providerId), (query) => query.where('providerId', '=', providerId))
     .$if(Boolean(clientId), (query) => query.where('clientId', '=', clientId))
@@ -50,7 +46,7 @@ const visibleRows = (ctx, { when, providerId, clientId, seriesId, search }) => {
 export const filteredAssignments = (ctx, { status, from, to, ...filters }) =>
   visibleRows(ctx, filters)
     .$if(Boolean(status?.length), (query) => query.where('status', 'in', status))
-    .$if(Boolean(from), (query) => endingAfter(query, startOfDay(from, ctx.agency.timeZone)))
+    .$if(Boolean(from), (query) => query.$call(endingAfter(startOfDay(from, ctx.agency.timeZone))))
     .$if(Boolean(to), (query) =>
       query.where('start', '<', startOfDay(addDays(to, 1), ctx.agency.timeZone)),
     );
@@ -68,24 +64,19 @@ export const listAssignments = async (ctx, query) => {
 export const countAssignments = async (ctx, filters) => {
   // Naming the statuses gives each its own range of an index.
   const status = filters.status?.length ? filters.status : STATUSES;
-  const rows = await filteredAssignments(ctx, { ...filters, status })
-    .clearSelect()
-    .select(({ fn }) => ['status', fn.countAll().as('count')])
-    .groupBy('status')
-    .execute();
-  const counts = indexBy(rows, 'status');
+  const counts = await countsBy(filteredAssignments(ctx, { ...filters, status }), 'status');
   const any = await assignmentRows(ctx).clearSelect().select('id').limit(1).executeTakeFirst();
   return {
-    byStatus: Object.fromEntries(
-      STATUSES.map((status) => [status, counts.get(status)?.count ?? 0]),
-    ),
+    byStatus: Object.fromEntries(STATUSES.map((status) => [status, counts[status] ?? 0])),
     agencyHasAssignments: Boolean(any),
   };
 };
 
 export const listAttention = async (ctx, page) => {
   const rows = assignmentRows(ctx);
-  const unfilled = await endingAfter(rows.where('status', 'in', UNFILLED_STATUSES), ctx.now)
+  const unfilled = await rows
+    .where('status', 'in', UNFILLED_STATUSES)
+    .$call(endingAfter(ctx.now))
     .where((where) =>
       where.or([
         where('start', '<=', addHours(ctx.now, STARTING_SOON_HOURS)),
@@ -105,9 +96,7 @@ export const listAttention = async (ctx, page) => {
     )
     .execute();
   const corrections = await rows.where('correctionRequest', 'is not', null).execute();
-  const jobs = [...indexBy([...unfilled, ...booked, ...corrections], 'id').values()].sort((a, b) =>
-    a.start + a.id < b.start + b.id ? -1 : 1,
-  );
+  const jobs = [...indexBy([...unfilled, ...booked, ...corrections], 'id').values()].sort(byStart);
 
   const concerns = sliceOf(concernsAbout(jobs, ctx.now), page);
   const views = await presentAssignments(

@@ -2,12 +2,11 @@
 import { offerStatusAt } from '#domain/assignments/offers.js';
 import { adminView, providerView } from '#domain/assignments/visibility.js';
 import { problem } from '#domain/problems.js';
-import { groupBy, indexBy, pick, unique } from '#domain/records.js';
+import { groupBy, indexBy, pick, valuesOf } from '#domain/records.js';
 import { whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
+import { userNames } from '../accounts/userNames.js';
 import { findAssignment } from './assignmentStore.js';
-
-const valuesOf = (jobs, name) => unique(jobs.map((job) => job[name]).filter(Boolean));
 
 export const presentOffer = (offer, now) => ({
   ...pick(offer, [
@@ -76,17 +75,10 @@ const teamOf = (seats, fields) =>
     : null;
 
 const presentToAdmin = async (ctx, jobs, teams) => {
-  const holders = indexBy(
-    await whereIn(
-      ctx.db.selectFrom('users').select(['id', 'name']),
-      'id',
-      valuesOf(jobs, 'providerId'),
-    ),
-    'id',
-  );
+  const nameOf = await userNames(ctx, valuesOf(jobs, 'providerId'));
   return jobs.map((job) => ({
     ...adminView(job),
-    providerName: holders.get(job.providerId)?.name ?? null,
+    providerName: nameOf(job.providerId),
     team: teamOf(teams.get(job.teamId), ['id', 'seat', 'seatLabel', 'status', 'providerName']),
   }));
 };

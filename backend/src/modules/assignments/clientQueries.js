@@ -1,9 +1,12 @@
 import { nameKey, searchKey } from '#domain/fields.js';
-import { indexBy, unique } from '#domain/records.js';
+import { indexBy, unique, valuesOf } from '#domain/records.js';
 import { inChunks, insertAll, newId, whereIn } from '../../db/rows.js';
 
 export const clientRows = ({ db, agency }) =>
   db.selectFrom('clients').selectAll().where('agencyId', '=', agency.id);
+
+export const clientNamed = (ctx, name) =>
+  clientRows(ctx).where('nameKey', '=', nameKey(name)).executeTakeFirst();
 
 export const nameColumns = (name) => ({
   name,
@@ -32,7 +35,7 @@ export const clientsNamed = async (ctx, names) => {
 
 /** Keeps the consumers that `records` name, so that they can be picked next time. */
 export const rememberConsumers = ({ db, agency }, records) =>
-  inChunks(unique(records.map(({ consumerName }) => consumerName).filter(Boolean)), (names) =>
+  inChunks(valuesOf(records, 'consumerName'), (names) =>
     db
       .insertInto('consumers')
       .values(names.map((name) => ({ agencyId: agency.id, key: searchKey(name), name })))

@@ -1,10 +1,9 @@
 // What happens once a provider holds a job: returning it, working it, and correcting its times.
-import { canCheckIn, returnSchemaFor } from '#domain/assignments/holding.js';
+import { canCheckIn, refuseFutureWork, returnSchemaFor } from '#domain/assignments/holding.js';
 import { NO_HOLD_FLAGS, NO_HOLDER, NO_WARNINGS } from '#domain/assignments/changes.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { isHeldBy, statusAfter } from '#domain/assignments/states.js';
 import { parseFields } from '#domain/fields.js';
-import { fieldProblem } from '#domain/problems.js';
 import { wholeMinute } from '#domain/time/instants.js';
 import { newId } from '../../db/rows.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
@@ -77,10 +76,6 @@ export const checkOut = async (ctx, id, { noShow }) => {
     },
     { action: 'checked-out', details: { noShow } },
   );
-};
-
-const refuseFutureWork = ({ checkInAt }, now) => {
-  if (checkInAt > now) throw fieldProblem({ checkInAt: 'Check-in cannot be in the future' });
 };
 
 export const requestCorrection = async (ctx, id, times) => {

@@ -2,16 +2,14 @@ import { blockKey, sortBlocks } from '#domain/availability/blocks.js';
 import { availabilityProblem } from '#domain/availability/problems.js';
 import { checkTimesExist, MAX_BLOCKS } from '#domain/availability/schemas.js';
 import { found } from '#domain/problems.js';
-import { addDays, localDate } from '#domain/time/calendar.js';
+import { addDays, agencyToday } from '#domain/time/calendar.js';
 import { inChunks, insertAll, newId, sliceOf } from '../../db/rows.js';
 import { markRosterStale } from '../providers/roster.js';
 import { blocksFrom } from './availabilityQueries.js';
 import { flagJobsInTimeOff, jobsInTimeOff } from './timeOffService.js';
 
-const todayOf = ({ now, agency }) => localDate(now, agency.timeZone);
-
 export const listBlocks = async (ctx, providerId, { current, ...page }) => ({
-  ...sliceOf(sortBlocks(await blocksFrom(ctx, providerId, current && todayOf(ctx))), page),
+  ...sliceOf(sortBlocks(await blocksFrom(ctx, providerId, current && agencyToday(ctx))), page),
   clashes: await jobsInTimeOff(ctx, providerId),
 });
 
@@ -31,7 +29,7 @@ export const editBlocks = async (ctx, providerId, edit) => {
     .map(([, block]) => ({ id: newId(), providerId, weekday: null, date: null, ...block }));
   const after = [...kept, ...fresh];
 
-  const yesterday = addDays(todayOf(ctx), -1);
+  const yesterday = addDays(agencyToday(ctx), -1);
   if (fresh.length && after.filter(({ date }) => !date || date >= yesterday).length > MAX_BLOCKS)
     throw availabilityProblem('too_many_blocks');
 

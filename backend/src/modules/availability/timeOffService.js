@@ -1,10 +1,9 @@
 // Keeps each booked job's `duringTimeOff` flag true, and warns both sides when it is raised.
-import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
 import { fallsInTimeOff } from '#domain/availability/timeOff.js';
 import { pick } from '#domain/records.js';
-import { addHours } from '#domain/time/instants.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import { assignmentRows, changeAssignment } from '../assignments/assignmentStore.js';
+import { endingAfter } from '../assignments/jobSpans.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { blocksFrom } from './availabilityQueries.js';
 
@@ -13,8 +12,7 @@ const comingJobs = (ctx, providerId) =>
   assignmentRows(ctx)
     .where('providerId', '=', providerId)
     .where('status', '=', 'accepted')
-    .where('start', '>', addHours(ctx.now, -24 * MAX_JOB_DAYS))
-    .where('end', '>', ctx.now)
+    .$call(endingAfter(ctx.now))
     .orderBy('start');
 
 const summarise = (job) => pick(job, ['id', 'reference', 'title', 'start', 'end']);

@@ -6,8 +6,9 @@ import {
 } from '#domain/billing/schemas.js';
 import { ADMINS, MEMBERS } from '../../middleware/authenticate.js';
 import { jobAction } from '../assignments/jobAction.js';
+import { findClient } from '../clients/clientService.js';
 import { describeJobMoney, setCancellationBillable } from './jobMoney.js';
-import { findClientBy, fixTerms, saveTerms, termsOf } from './termsService.js';
+import { fixTerms, saveTerms, termsOf } from './termsService.js';
 
 const termsRoutes = (path, whose, body, ownerOf) => [
   {
@@ -30,7 +31,7 @@ const termsRoutes = (path, whose, body, ownerOf) => [
 export const routes = [
   ...termsRoutes('/billing-terms', "The agency's", agencyTermsSchema, (ctx) => ctx.agency),
   ...termsRoutes('/clients/:id/billing-terms', "A client's", clientTermsSchema, (ctx, { id }) =>
-    findClientBy(ctx, 'id', id),
+    findClient(ctx, id),
   ),
   {
     method: 'get',

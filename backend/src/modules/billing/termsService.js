@@ -1,6 +1,5 @@
 // An agency's and its clients' terms and billing addresses.
 import { termsFor } from '#domain/billing/terms.js';
-import { found } from '#domain/problems.js';
 import { differences } from '#domain/records.js';
 import { markJobs } from './chargeableJobs.js';
 
@@ -24,16 +23,6 @@ export const saveTerms = async (ctx, ownerId, fields) => {
   ctx.announce('billingTerms', ownerId);
   return terms;
 };
-
-export const findClientBy = async ({ db, agency }, column, value) =>
-  found(
-    await db
-      .selectFrom('clients')
-      .select(['id', 'name'])
-      .where('agencyId', '=', agency.id)
-      .where(column, '=', value)
-      .executeTakeFirst(),
-  );
 
 const currentTerms = async (ctx, clientId) =>
   termsFor(await termsOf(ctx, ctx.agency.id), await termsOf(ctx, clientId));

@@ -2,7 +2,7 @@
 import { sql } from 'kysely';
 import { found } from '#domain/problems.js';
 import { pick } from '#domain/records.js';
-import { newId, pageOf } from '../../db/rows.js';
+import { countRows, newId, pageOf } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { adminsRoom, userRoom } from '../../runtime/createRuntime.js';
 import { filterProviders } from '../providers/providerService.js';
@@ -76,13 +76,13 @@ export const tellUnread = (ctx, { userId, threadId, unread }) =>
 export const markRead = async (ctx, id, { sequence }) => {
   const { db, user } = ctx;
   const { lastSequence } = await findThread(ctx, id);
-  const { later } = await db
-    .selectFrom('messages')
-    .select((select) => select.fn.countAll().as('later'))
-    .where('threadId', '=', id)
-    .where('sequence', '>', sequence ?? lastSequence)
-    .where('senderId', '!=', user.id)
-    .executeTakeFirstOrThrow();
+  const later = await countRows(
+    db
+      .selectFrom('messages')
+      .where('threadId', '=', id)
+      .where('sequence', '>', sequence ?? lastSequence)
+      .where('senderId', '!=', user.id),
+  );
   const reader = await db
     .updateTable('threadReaders')
     .set({ unread: later })

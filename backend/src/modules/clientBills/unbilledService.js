@@ -4,11 +4,12 @@ import { billingProblem } from '#domain/billing/problems.js';
 import { MAX_BILL_JOBS } from '#domain/billing/schemas.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { summariseUnbilled, UNBILLED_COLUMNS } from '#domain/billing/unbilled.js';
-import { nameKey } from '#domain/fields.js';
 import { totalOf } from '#domain/money/amounts.js';
 import { groupBy } from '#domain/records.js';
 import { spanOfDays } from '#domain/time/calendar.js';
 import { whereIn } from '../../db/rows.js';
+import { clientNamed } from '../assignments/clientQueries.js';
+import { startingWithin } from '../assignments/jobSpans.js';
 import { PRICED_COLUMNS, unbilledJobs } from '../billing/chargeableJobs.js';
 
 const byName = new Intl.Collator('en').compare;
@@ -29,20 +30,14 @@ export const listUnbilled = async (ctx) => {
 
 /** The client, if there is one of that name, and its unbilled jobs that start within the period. */
 export const jobsInPeriod = async (ctx, { clientName, periodStart, periodEnd }) => {
-  const client = await ctx.db
-    .selectFrom('clients')
-    .select(['id', 'name'])
-    .where('agencyId', '=', ctx.agency.id)
-    .where('nameKey', '=', nameKey(clientName))
-    .executeTakeFirst();
+  const client = await clientNamed(ctx, clientName);
   if (!client) return { jobs: [] };
 
-  const { start, end } = spanOfDays(periodStart, periodEnd, ctx.agency.timeZone);
+  const period = spanOfDays(periodStart, periodEnd, ctx.agency.timeZone);
   const jobs = await unbilledJobs(ctx)
     .select(PRICED_COLUMNS)
     .where('clientId', '=', client.id)
-    .where('start', '>=', start)
-    .where('start', '<', end)
+    .$call(startingWithin(period))
     .orderBy('start')
     .orderBy('id')
     .limit(MAX_BILL_JOBS + 1)

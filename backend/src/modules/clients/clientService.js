@@ -5,7 +5,12 @@ import { found } from '#domain/problems.js';
 import { differences, groupBy, pick } from '#domain/records.js';
 import { contains, pageOf, whereIn } from '../../db/rows.js';
 import { renameClientOnJobs } from '../assignments/assignmentStore.js';
-import { clientRows, clientsNamed, nameColumns } from '../assignments/clientQueries.js';
+import {
+  clientNamed,
+  clientRows,
+  clientsNamed,
+  nameColumns,
+} from '../assignments/clientQueries.js';
 import { recheckJobs } from '../matching/recheckService.js';
 
 const CLIENT_FIELDS = ['id', 'name', 'billRate', 'payRate', 'requiredCredentials'];
@@ -43,9 +48,7 @@ export const listClients = async (ctx, { search, ...page }) => {
 };
 
 const refuseTakenName = async (ctx, name, ownId) => {
-  const namesake = await clientRows(ctx)
-    .where('nameKey', '=', nameColumns(name).nameKey)
-    .executeTakeFirst();
+  const namesake = await clientNamed(ctx, name);
   if (namesake && namesake.id !== ownId)
     throw clientProblem('client_name_taken', {
       fields: { name: `"${namesake.name}" is already a client` },

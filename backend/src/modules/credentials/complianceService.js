@@ -5,13 +5,14 @@ import { standingOf } from '#domain/credentials/compliance.js';
 import { searchKey } from '#domain/fields.js';
 import { resolveLanguages } from '#domain/languages/languages.js';
 import { pick } from '#domain/records.js';
+import { agencyToday } from '#domain/time/calendar.js';
 import { sentenceCase } from '#domain/words.js';
 import { sliceOf } from '../../db/rows.js';
 import { findClient } from '../clients/clientService.js';
 import { loadNeeds } from '../matching/matchQueries.js';
 import { upcomingJobs } from '../matching/recheckService.js';
 import { allProviders } from '../providers/roster.js';
-import { agencyToday, credentialRows } from './credentialStore.js';
+import { credentialRows } from './credentialStore.js';
 
 const chosenRequirements = async (ctx, { clientId, type }) => [
   ...ctx.agency.requiredCredentials,

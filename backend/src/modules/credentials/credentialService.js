@@ -9,7 +9,7 @@ import {
 import { nameKey, parseFields } from '#domain/fields.js';
 import { resolveLanguages } from '#domain/languages/languages.js';
 import { differences, pick } from '#domain/records.js';
-import { newId } from '../../db/rows.js';
+import { countRows, newId } from '../../db/rows.js';
 import { deleteFile, storeFile } from '../files/fileStore.js';
 import {
   changeCredential,
@@ -51,8 +51,8 @@ const releaseFile = async (ctx, fileId) => {
 
 export const addCredential = async (ctx, fields, renewsId = null) => {
   const columns = columnsFor(ctx, fields);
-  const held = await credentialRows(ctx).clearSelect().select('id').execute();
-  if (held.length >= MAX_CREDENTIALS_EACH) throw credentialProblem('too_many_credentials');
+  if ((await countRows(credentialRows(ctx))) >= MAX_CREDENTIALS_EACH)
+    throw credentialProblem('too_many_credentials');
   const credential = await ctx.db
     .insertInto('credentials')
     .values({

@@ -1,22 +1,18 @@
 // Reads and writes of a credential's row.
+import { CLEARANCE_FIELDS } from '#domain/credentials/clearance.js';
 import { credentialProblem } from '#domain/credentials/problems.js';
 import { found } from '#domain/problems.js';
-import { localDate } from '#domain/time/calendar.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { providerChanged } from '../providers/roster.js';
-
-export const agencyToday = ({ now, agency }) => localDate(now, agency.timeZone);
 
 /** Undeleted credentials, with no scope: narrow it by ids that are known to be the agency's. */
 export const keptCredentials = ({ db }) =>
   db.selectFrom('credentials').selectAll('credentials').where('deletedAt', 'is', null);
 
-/** As much of each as clearance reads. */
 export const clearanceRows = (ctx) =>
   keptCredentials(ctx)
     .clearSelect()
-    .select(['credentials.id', 'providerId', 'typeKey', 'language', 'state'])
-    .select(['status', 'verifiedAt', 'issuedOn', 'expiresOn']);
+    .select(CLEARANCE_FIELDS.map((name) => `credentials.${name}`));
 
 /** The credentials that the caller may see. */
 export const credentialRows = (ctx) =>

@@ -3,12 +3,14 @@ import { catalogueOf } from '#domain/credentials/catalogue.js';
 import { daysLeft, expiringFrom, isRenewed, renewalOf } from '#domain/credentials/expiry.js';
 import { CREDENTIAL_FIELDS } from '#domain/credentials/schemas.js';
 import { languageName } from '#domain/languages/languages.js';
-import { groupBy, indexBy, pick, unique } from '#domain/records.js';
+import { groupBy, indexBy, pick, valuesOf } from '#domain/records.js';
+import { agencyToday } from '#domain/time/calendar.js';
 import { pageOf, sliceOf, whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
+import { userNames } from '../accounts/userNames.js';
 import { describeFiles, fileUrl } from '../files/fileStore.js';
 import { allProviders } from '../providers/roster.js';
-import { agencyToday, credentialRows, keptCredentials } from './credentialStore.js';
+import { credentialRows, keptCredentials } from './credentialStore.js';
 
 const ALERTS_SHOWN = 3;
 const SHOWN_FIELDS = [
@@ -27,16 +29,10 @@ const SHOWN_FIELDS = [
   'createdAt',
 ];
 
-const userNames = async ({ db }, ids) => {
-  const users = db.selectFrom('users').select(['id', 'name']);
-  const byId = indexBy(await whereIn(users, 'id', unique(ids.filter(Boolean))), 'id');
-  return (id) => byId.get(id)?.name ?? null;
-};
-
 export const presentCredentials = async (ctx, rows) => {
   const catalogue = catalogueOf(ctx.agency);
   const today = agencyToday(ctx);
-  const providerIds = unique(rows.map(({ providerId }) => providerId));
+  const providerIds = valuesOf(rows, 'providerId');
   const nameOf = await userNames(ctx, [...providerIds, ...rows.map((row) => row.reviewedBy)]);
   const fileOf = await describeFiles(
     ctx,

@@ -11,13 +11,13 @@ import {
   noticeDue,
   wasNoticed,
 } from '#domain/credentials/expiry.js';
-import { groupBy, unique } from '#domain/records.js';
-import { addDays, localDate } from '#domain/time/calendar.js';
+import { groupBy, valuesOf } from '#domain/records.js';
+import { addDays, agencyToday, localDate } from '#domain/time/calendar.js';
 import { countOf } from '#domain/words.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import { notify, notifyEach } from '../notifications/notificationService.js';
 import { providerChanged } from '../providers/roster.js';
-import { agencyToday, clearanceRows, keptCredentials } from './credentialStore.js';
+import { clearanceRows, keptCredentials } from './credentialStore.js';
 
 const PROVIDERS_PER_BATCH = 20;
 // A request takes several turns of the event loop, and must not meet a batch at each one.
@@ -68,7 +68,7 @@ const sweepProviders = async (ctx, providerIds) => {
   const lapsed = live.filter((credential) => hasLapsed(credential, today));
   await updateAll(ctx, lapsed, { status: 'expired' });
   for (const { id, providerId } of lapsed) ctx.announce('credential', id, [providerId]);
-  if (lapsed.length) await providerChanged(ctx, unique(lapsed.map(({ providerId }) => providerId)));
+  if (lapsed.length) await providerChanged(ctx, valuesOf(lapsed, 'providerId'));
 
   const unrenewed = noticed.filter((credential) => hasLapsed(credential, today)).length;
   return { expired: lapsed.length, unrenewed, reminded: noticed.length - unrenewed };

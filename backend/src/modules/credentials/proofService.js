@@ -1,7 +1,7 @@
 // Which credentials covered each completed job. The copy is taken at completion and never changed.
 import { coveringCredentials, meetsNeed, shortfallOf } from '#domain/credentials/clearance.js';
 import { CREDENTIAL_FIELDS } from '#domain/credentials/schemas.js';
-import { groupBy, indexBy, pick, unique } from '#domain/records.js';
+import { groupBy, indexBy, pick, valuesOf } from '#domain/records.js';
 import { insertAll, whereIn } from '../../db/rows.js';
 import { findAssignment } from '../assignments/assignmentStore.js';
 import { describeFiles } from '../files/fileStore.js';
@@ -66,7 +66,7 @@ export const keptProofs = async (ctx, jobs) => {
         .where('verdict', '=', 'revoked')
         .orderBy('at'),
       'credentialId',
-      unique(rows.map(({ credentialId }) => credentialId).filter(Boolean)),
+      valuesOf(rows, 'credentialId'),
     ),
     'credentialId',
   );

@@ -3,6 +3,7 @@ import { credentialProblem } from '#domain/credentials/problems.js';
 import { NOTHING_REQUIRED } from '#domain/credentials/report.js';
 import { REVIEW_METHODS } from '#domain/credentials/schemas.js';
 import { spanOfDays } from '#domain/time/calendar.js';
+import { startingWithin } from '../assignments/jobSpans.js';
 import { findClient } from '../clients/clientService.js';
 import { csvReply, localCell, pagesOf } from '../exports/csvReply.js';
 import { keptProofs } from './proofService.js';
@@ -10,7 +11,7 @@ import { keptProofs } from './proofService.js';
 const MAX_PRINTED_JOBS = 5000;
 
 async function* provenJobs(ctx, client, { periodStart, periodEnd }) {
-  const { start, end } = spanOfDays(periodStart, periodEnd, ctx.agency.timeZone);
+  const period = spanOfDays(periodStart, periodEnd, ctx.agency.timeZone);
   const completed = ctx.db
     .selectFrom('assignments')
     .innerJoin('users', 'users.id', 'providerId')
@@ -18,8 +19,7 @@ async function* provenJobs(ctx, client, { periodStart, periodEnd }) {
     .select('users.name as providerName')
     .where('clientId', '=', client.id)
     .where('status', '=', 'completed')
-    .where('start', '>=', start)
-    .where('start', '<', end);
+    .$call(startingWithin(period));
   for await (const jobs of pagesOf(completed, ['start', 'assignments.id'])) {
     const proofOf = await keptProofs(ctx, jobs);
     yield jobs.map((job) => ({ ...job, proof: proofOf(job) }));

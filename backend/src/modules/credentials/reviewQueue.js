@@ -1,9 +1,9 @@
 // Pending credentials, those that unblock upcoming jobs first.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { BOOKED_STATUSES, isBooked, UNFILLED_STATUSES } from '#domain/assignments/states.js';
 import { inReviewOrder, jobsWaitingOn } from '#domain/credentials/compliance.js';
 import { indexBy } from '#domain/records.js';
 import { sliceOf } from '../../db/rows.js';
+import { letOthersRun } from '../../runtime/pacing.js';
 import { loadNeeds } from '../matching/matchQueries.js';
 import { upcomingJobs } from '../matching/recheckService.js';
 import { allProviders } from '../providers/roster.js';

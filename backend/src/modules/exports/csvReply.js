@@ -1,9 +1,9 @@
 // The one way that a list leaves as a spreadsheet.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import Papa from 'papaparse';
 import { NEEDS_GUARD } from '#domain/spreadsheets/textGuard.js';
 import { localDate, localTime } from '#domain/time/calendar.js';
 import { pageOf } from '../../db/rows.js';
+import { letOthersRun } from '../../runtime/pacing.js';
 import { streamedReply } from './streamedReply.js';
 
 const PAGE_ROWS = 500;

@@ -1,25 +1,18 @@
 // Turns documents into JPEG pictures, which every browser and phone can show.
 import { PDF } from '#domain/files/documents.js';
+import { threadPool } from '../../runtime/threadPool.js';
 
 const THUMBNAIL_SIDE = 320;
 const PAGE_SIDE = 2200;
 const PHOTO_SIDE = 4096;
 const DECODE_TIMEOUT_MS = 30_000;
 
-// The libraries load at first use, which keeps them out of the server's start.
-let pool;
-const decode = async (name, task) => {
-  const { Piscina } = await import('piscina');
-  pool ??= new Piscina({
-    filename: new URL('decoders.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 2,
-    idleTimeout: 60_000,
-  });
-  return pool.run(task, { name, signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
-};
+const openPool = threadPool(new URL('decoders.js', import.meta.url), { idleTimeout: 60_000 });
+const decode = async (name, task) =>
+  (await openPool()).run(task, { name, signal: AbortSignal.timeout(DECODE_TIMEOUT_MS) });
 
 const toJpeg = async (input, side, options) => {
+  // Loaded at first use, which keeps it out of the server's start.
   const { default: sharp } = await import('sharp');
   return sharp(input, options)
     .autoOrient()

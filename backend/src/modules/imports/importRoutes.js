@@ -1,12 +1,12 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { labelOf, SHEETS } from '#domain/spreadsheets/columns.js';
 import { MAX_FILE_MB } from '#domain/spreadsheets/limits.js';
 import { importOptions } from '#domain/spreadsheets/schemas.js';
 import { ADMINS } from '../../middleware/authenticate.js';
+import { letOthersRun } from '../../runtime/pacing.js';
 import { csvReply } from '../exports/csvReply.js';
 import { streamedReply } from '../exports/streamedReply.js';
-import { BATCH_ROWS } from './pacing.js';
 import { checkFile, checkSavable } from './previewService.js';
+import { BATCH_ROWS } from './progress.js';
 import { beginImport, finishImport } from './saveService.js';
 
 const SUMMARIES = {

@@ -3,6 +3,7 @@ import { isInviteUsable } from '#domain/accounts/policy.js';
 import { emailRetryAt } from '#domain/notifications/email.js';
 import { inviteEmail } from '#domain/spreadsheets/inviteEmail.js';
 import { publicAddress } from '../appSettings/publicAddress.js';
+import { noteMailFailure } from '../notifications/mailFailure.js';
 
 const AT_ONCE = 5;
 
@@ -24,10 +25,8 @@ const deliver = async ({ db, gateways, settings, logger }, invite, now) => {
   try {
     const message = inviteEmail(invite, { name, timeZone }, publicAddress(settings, '/app/'));
     if (wanted) await gateways.mail.send({ to: email, ...message });
-  } catch ({ code, responseCode }) {
-    // The error's own text can quote the address.
-    logger.warn({ code, responseCode }, 'an invite was not e-mailed, and will be tried again');
-    return code === 'EENVELOPE';
+  } catch (error) {
+    return noteMailFailure(logger, error, 'an invite was not e-mailed, and will be tried again');
   }
   await update({ emailDueAt: null, emailedAt: wanted ? now : null }).execute();
   return true;

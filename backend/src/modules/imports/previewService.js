@@ -1,10 +1,10 @@
 // Reads and checks a file, and saves nothing.
 import { sheetProblem } from '#domain/spreadsheets/problems.js';
 import { countOf } from '#domain/words.js';
+import { inTurns } from '../../runtime/pacing.js';
 import { clientRows } from '../assignments/clientQueries.js';
 import { IMPORT_KINDS } from './importKinds.js';
-import { inBatches } from './pacing.js';
-import { reportProgress } from './progress.js';
+import { BATCH_ROWS, reportProgress } from './progress.js';
 import { readFile } from './readFile.js';
 
 const PROBLEMS_NAMED = 50;
@@ -29,11 +29,12 @@ export const checkFile = async (ctx, kind, bytes, options) => {
 
   const check = IMPORT_KINDS[kind].checker(ctx, places);
   const batches = [];
-  await inBatches(rows, async (batch, done) => {
+  const checkBatch = async (batch, done) => {
     reportProgress(ctx, 'checking', done, rows.length);
     const entries = await check(batch);
     if (options.commit && entries.length) batches.push(JSON.stringify(entries));
-  });
+  };
+  await inTurns(rows, checkBatch, BATCH_ROWS);
   return { preview: { ...reading, counts: countsOf(rows), rows }, batches };
 };
 

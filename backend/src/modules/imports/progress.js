@@ -1,5 +1,7 @@
 import { userRoom } from '../../runtime/createRuntime.js';
-import { BATCH_ROWS } from './pacing.js';
+
+/** How many rows are checked or saved before other requests get a turn. */
+export const BATCH_ROWS = 250;
 
 /** Tells the dispatcher how far a long import is. `step` is 'checking' or 'saving'. */
 export const reportProgress = ({ live, user }, step, done, total) => {

@@ -1,11 +1,12 @@
 // Has a file read away from the server's own thread, in bounded time and memory.
 import { createHash } from 'node:crypto';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { fileTypeFromBuffer } from 'file-type';
 import { LRUCache } from 'lru-cache';
 import { Problem } from '#domain/problems.js';
 import { pick } from '#domain/records.js';
 import { sheetProblem } from '#domain/spreadsheets/problems.js';
+import { letOthersRun } from '../../runtime/pacing.js';
+import { threadPool } from '../../runtime/threadPool.js';
 
 const THREAD_MEMORY_MB = 512;
 const TIME_LIMIT_MS = 60_000;
@@ -16,16 +17,13 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 // Not every known type: the first bytes of a CSV can pass for a bitmap or an MP3.
 const OTHER_DOCUMENTS = ['pdf', 'xml', 'rtf', 'png', 'jpg', 'gz'];
 
-let pool;
+const openPool = threadPool(new URL('readingThread.js', import.meta.url), {
+  idleTimeout: 5 * 60_000,
+  resourceLimits: { maxOldGenerationSizeMb: THREAD_MEMORY_MB },
+});
+
 const onThread = async (task) => {
-  const { Piscina } = await import('piscina');
-  pool ??= new Piscina({
-    filename: new URL('readingThread.js', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: 2,
-    idleTimeout: 5 * 60_000,
-    resourceLimits: { maxOldGenerationSizeMb: THREAD_MEMORY_MB },
-  });
+  const pool = await openPool();
   try {
     return await pool.run(task, { signal: AbortSignal.timeout(TIME_LIMIT_MS) });
   } catch (error) {

@@ -4,18 +4,11 @@ import { nameKey } from '#domain/fields.js';
 import { findLanguage } from '#domain/languages/languages.js';
 import { markDuplicate, refuseRow } from '#domain/spreadsheets/rowReading.js';
 import { whereIn } from '../../db/rows.js';
-import { createInvite } from '../accounts/inviteService.js';
+import { createInvite, openInvites } from '../accounts/inviteService.js';
 import { locateHome, saveProvider } from '../providers/providerService.js';
 import { placeFinder } from './placeFinder.js';
 
-export const openPersonalInvites = ({ db, agency, now }) =>
-  db
-    .selectFrom('invites')
-    .where('agencyId', '=', agency.id)
-    .where('email', 'is not', null)
-    .where('expiresAt', '>', now)
-    .where('usedBy', 'is', null)
-    .where('revokedAt', 'is', null);
+export const openPersonalInvites = (ctx) => openInvites(ctx).where('email', 'is not', null);
 
 /** Why each of these addresses needs no invite, where it needs none. */
 const reasonsAgainst = async (ctx, emails) => {

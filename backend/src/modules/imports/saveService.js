@@ -1,9 +1,9 @@
 // Saves a checked file. One transaction stores all its rows; short ones then turn them into records,
 // so that nobody else's request waits for long. A sweep finishes what a crash cut off.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { Problem } from '#domain/problems.js';
 import { sheetProblem } from '#domain/spreadsheets/problems.js';
 import { newId } from '../../db/rows.js';
+import { letOthersRun } from '../../runtime/pacing.js';
 import { IMPORT_KINDS } from './importKinds.js';
 import { reportProgress } from './progress.js';
 

@@ -4,7 +4,7 @@ import { billingProblem } from '#domain/billing/problems.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { totalOf } from '#domain/money/amounts.js';
 import { fieldProblem, problem } from '#domain/problems.js';
-import { indexBy, unique } from '#domain/records.js';
+import { byStart, indexBy, valuesOf } from '#domain/records.js';
 import { insertAll, newId, whereIn } from '../../db/rows.js';
 import { PRICED_COLUMNS } from '../billing/chargeableJobs.js';
 import {
@@ -15,8 +15,6 @@ import {
   holdJobs,
   linesOf,
 } from './invoiceStore.js';
-
-const byStart = (a, b) => (a.start + a.id < b.start + b.id ? -1 : 1);
 
 const jobsToInvoice = async (ctx, invoice, ids) => {
   const jobs = await whereIn(
@@ -44,7 +42,7 @@ const checkJobsNamed = async ({ db }, { providerId }, lines) => {
     await whereIn(
       db.selectFrom('assignments').select('id').where('providerId', '=', providerId),
       'id',
-      unique(lines.map(({ assignmentId }) => assignmentId).filter(Boolean)),
+      valuesOf(lines, 'assignmentId'),
     ),
     'id',
   );

@@ -13,6 +13,7 @@ import { presentAssignments } from '../assignments/assignmentViews.js';
 import { uninvoicedJobs } from '../billing/chargeableJobs.js';
 import { nextNumber } from '../billing/documentNumbers.js';
 import { agencyParty } from '../billing/termsService.js';
+import { findProvider } from '../providers/providerService.js';
 import { fillDraft } from './draftLines.js';
 import { notifyAboutInvoice } from './invoiceNotices.js';
 import { announceInvoice, changeInvoice, copyOf, findInvoice, linesOf } from './invoiceStore.js';
@@ -20,15 +21,7 @@ import { announceInvoice, changeInvoice, copyOf, findInvoice, linesOf } from './
 const findProviderUser = async (ctx, providerId) => {
   if (!isAdmin(ctx)) return found((providerId ?? ctx.user.id) === ctx.user.id && ctx.user);
   if (!providerId) throw problem('wrong_role');
-  return found(
-    await ctx.db
-      .selectFrom('users')
-      .selectAll()
-      .where('id', '=', providerId)
-      .where('agencyId', '=', ctx.agency.id)
-      .where('role', '=', 'provider')
-      .executeTakeFirst(),
-  );
+  return findProvider(ctx, providerId);
 };
 
 const providerWrittenFor = async (ctx, providerId) => {

@@ -1,14 +1,14 @@
 import { HELD_STATUSES } from '#domain/assignments/states.js';
 import { needsOf } from '#domain/matching/needs.js';
-import { indexBy, unique } from '#domain/records.js';
+import { indexBy, valuesOf } from '#domain/records.js';
 import { whereIn } from '../../db/rows.js';
 
 const RECENT_JOBS_OF_CONSUMER = 50;
 
 /** What each of `jobs` asks of a provider, in the same order. */
 export const loadNeeds = async ({ db, agency }, jobs) => {
-  const clientIds = unique(jobs.map(({ clientId }) => clientId));
-  const consumerKeys = unique(jobs.map(({ consumerKey }) => consumerKey).filter(Boolean));
+  const clientIds = valuesOf(jobs, 'clientId');
+  const consumerKeys = valuesOf(jobs, 'consumerKey');
   const clients = indexBy(
     await whereIn(db.selectFrom('clients').selectAll(), 'id', clientIds),
     'id',

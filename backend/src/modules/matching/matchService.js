@@ -1,5 +1,5 @@
 // The Match sheet, for one job or for the unfilled dates of a series.
-import { canBeOffered } from '#domain/assignments/offers.js';
+import { canBeOffered, mayAskAgain } from '#domain/assignments/offers.js';
 import { searchKey } from '#domain/fields.js';
 import { fitFor } from '#domain/matching/fit.js';
 import { describeMatch } from '#domain/matching/matchSheet.js';
@@ -28,14 +28,10 @@ const rank = async (ctx, jobs, count, considers) => {
   return { ...ranking, providers, needs: dates[0], continuity };
 };
 
-// An offer that closed because the job changed, or went to someone else, was no refusal.
-const ASKABLE_AGAIN = ['changed', 'taken', 'ineligible'];
-
 /** The best providers who are not marked unavailable, and have not been asked about this job already. */
 export const suggestProviders = async (ctx, jobs, count) => {
   const latest = indexBy(await offersOf(ctx, jobs[0]), 'providerId');
-  const isNew = ({ id }) =>
-    !latest.has(id) || ASKABLE_AGAIN.includes(latest.get(id).withdrawnReason);
+  const isNew = ({ id }) => mayAskAgain(latest.get(id));
   const { fits } = await rank(ctx, jobs, count, isNew);
   return fits.filter((fit) => jobs.length > 1 || isSafeToSuggest(fit)).map((fit) => fit.provider);
 };

@@ -1,13 +1,11 @@
 // Judges booked jobs and pending offers again after something that eligibility depends on has changed.
-import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
 import { BOOKED_STATUSES } from '#domain/assignments/states.js';
 import {
   joinObjections,
   objectionsTo,
   withoutPrivateObjections,
 } from '#domain/matching/eligibility.js';
-import { groupBy, indexBy, unique } from '#domain/records.js';
-import { addHours } from '#domain/time/instants.js';
+import { groupBy, indexBy, valuesOf } from '#domain/records.js';
 import { whereIn } from '../../db/rows.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import {
@@ -15,6 +13,7 @@ import {
   changeAssignment,
   findAssignment,
 } from '../assignments/assignmentStore.js';
+import { endingAfter } from '../assignments/jobSpans.js';
 import { clearanceRows } from '../credentials/credentialStore.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { endOffer } from '../offers/offerStore.js';
@@ -38,13 +37,9 @@ const JUDGED_COLUMNS = [
   'requiredCredentialType',
 ].map((name) => `assignments.${name}`);
 
-/** Jobs that have not ended, with as much of each as `loadNeeds` reads. The bound on `start` keeps to an index. */
+/** Jobs that have not ended, with as much of each as `loadNeeds` reads. */
 export const upcomingJobs = (ctx) =>
-  assignmentRows(ctx)
-    .clearSelect()
-    .select(JUDGED_COLUMNS)
-    .where('start', '>', addHours(ctx.now, -24 * MAX_JOB_DAYS))
-    .where('end', '>', ctx.now);
+  assignmentRows(ctx).clearSelect().select(JUDGED_COLUMNS).$call(endingAfter(ctx.now));
 
 const inScope = (query, providerColumn, { providerIds, assignmentIds, clientId, consumerKey }) => {
   const narrowed = query
@@ -66,10 +61,7 @@ const unbookedProviders = async (ctx, ids) => {
 /** Each row with the objections to its `candidateId`, soonest first. */
 const judge = async (ctx, rows) => {
   if (!rows.length) return [];
-  const providers = await unbookedProviders(
-    ctx,
-    unique(rows.map(({ candidateId }) => candidateId)),
-  );
+  const providers = await unbookedProviders(ctx, valuesOf(rows, 'candidateId'));
   const needs = await loadNeeds(ctx, rows);
   return rows
     .map((row, index) => ({

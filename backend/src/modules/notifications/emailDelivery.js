@@ -1,9 +1,10 @@
 // E-mails what has stayed unseen. A row's next try is booked before sending and cleared after it, so
 // a crash or a mail outage delays an e-mail and never loses it.
 import { emailRetryAt, isWorthEmailing, unseenEmail } from '#domain/notifications/email.js';
-import { groupBy, unique } from '#domain/records.js';
+import { groupBy, valuesOf } from '#domain/records.js';
 import { inChunks } from '../../db/rows.js';
 import { publicAddress } from '../appSettings/publicAddress.js';
+import { noteMailFailure } from './mailFailure.js';
 
 const PEOPLE_AT_ONCE = 5;
 const ROWS_PER_ROUND = 200;
@@ -77,10 +78,8 @@ const emailPerson = async ({ db, gateways, settings, logger }, rows, now) => {
         ...unseenEmail(messages, wanted[0].agencyName, publicAddress(settings, '/app/')),
       });
     }
-  } catch ({ code, responseCode }) {
-    // The error's own text can quote the address.
-    logger.warn({ code, responseCode }, 'an e-mail was not sent, and will be tried again');
-    return code === 'EENVELOPE';
+  } catch (error) {
+    return noteMailFailure(logger, error, 'an e-mail was not sent, and will be tried again');
   }
   await inChunks(idsOf(claimed), (ids) =>
     db.updateTable('notifications').set({ emailDueAt: null }).where('id', 'in', ids).execute(),
@@ -100,7 +99,7 @@ export const emailUnseen = async (runtime, shutdown) => {
       .limit(PEOPLE_AT_ONCE)
       .execute();
     if (!oldest.length) return;
-    const due = await dueRowsOf(db, unique(oldest.map(({ userId }) => userId)), now);
+    const due = await dueRowsOf(db, valuesOf(oldest, 'userId'), now);
     const outcomes = await Promise.all(
       [...groupBy(due, 'userId').values()].map((rows) => emailPerson(runtime, rows, now)),
     );

@@ -1,5 +1,6 @@
 // Keeps the best providers offered, moving down the list. All of its state is in the job's row.
 import { checkOfferable, hasStarted } from '#domain/assignments/offers.js';
+import { letOthersRun } from '../../runtime/pacing.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import { changeAssignment, findAssignment } from '../assignments/assignmentStore.js';
 import { suggestProviders } from '../matching/matchService.js';
@@ -64,7 +65,6 @@ export const sweepOffers = async (runtime, signal) => {
     await runtime
       .write({ agency: { id: agencyId } }, (ctx) => advanceOffers(ctx, id))
       .catch((error) => runtime.logger.error({ err: error }, 'offers could not be advanced'));
-    // SQLite answers at once, so a long sweep would otherwise hold up every request.
-    await new Promise(setImmediate);
+    await letOthersRun();
   }
 };

@@ -1,7 +1,7 @@
 import { isOfferOpen } from '#domain/assignments/offers.js';
 import { describeClash, findClash } from '#domain/matching/eligibility.js';
 import { fitFor, warningsOf } from '#domain/matching/fit.js';
-import { indexBy, unique } from '#domain/records.js';
+import { indexBy, valuesOf } from '#domain/records.js';
 import { addHours } from '#domain/time/instants.js';
 import { pageOf, whereIn } from '../../db/rows.js';
 import { assignmentRows, findAssignment } from '../assignments/assignmentStore.js';
@@ -53,11 +53,7 @@ export const listOwnOffers = async (ctx, { current, ...page }) => {
     ? all.where('id', 'in', currentOfferIds(ctx))
     : all.where('providerId', '=', user.id);
   const { items, nextCursor } = await pageOf(offers, page, ['id'], 'desc');
-  const jobs = await whereIn(
-    assignmentRows(ctx),
-    'id',
-    unique(items.map(({ assignmentId }) => assignmentId)),
-  );
+  const jobs = await whereIn(assignmentRows(ctx), 'id', valuesOf(items, 'assignmentId'));
   const views = indexBy(await presentAssignments(ctx, jobs), 'id');
   const openIds = new Set(
     items.filter((offer) => isOfferOpen(offer, now)).map(({ assignmentId }) => assignmentId),

@@ -1,7 +1,9 @@
 // Every write of an offer's row, and what closing one means for its job.
+import { isOfferOpen } from '#domain/assignments/offers.js';
 import { statusAfter } from '#domain/assignments/states.js';
 import { newId } from '../../db/rows.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
+import { userNames } from '../accounts/userNames.js';
 import { changeAssignment, findAssignment } from '../assignments/assignmentStore.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 
@@ -54,14 +56,10 @@ export const endOffer = async (ctx, job, offer, fields, { automatic, reason, qui
   const changes = wasLast
     ? { status: statusAfter(job, 'reopen'), unfilledReason: unanswered ? 'declined' : null }
     : {};
-  const { name } = await ctx.db
-    .selectFrom('users')
-    .select('name')
-    .where('id', '=', offer.providerId)
-    .executeTakeFirstOrThrow();
+  const nameOf = await userNames(ctx, [offer.providerId]);
   const after = await changeAssignment(ctx, job, changes, {
     action: `offer-${fields.status}`,
-    details: { names: [name], reason },
+    details: { names: [nameOf(offer.providerId)], reason },
     automatic,
   });
   if (wasLast && (unanswered || automatic) && !job.autoOffer && !quietly)
@@ -73,7 +71,7 @@ export const endOffer = async (ctx, job, offer, fields, { automatic, reason, qui
 export const expireLapsedOffers = async (ctx, job) => {
   let current = job;
   for (const offer of await pendingOffersOf(ctx, job)) {
-    if (offer.expiresAt <= ctx.now)
+    if (!isOfferOpen(offer, ctx.now))
       current = await endOffer(ctx, current, offer, { status: 'expired' }, { automatic: true });
   }
   return current;

@@ -5,7 +5,7 @@ import { isBusy } from '#domain/planner/states.js';
 import { groupBy, pick } from '#domain/records.js';
 import { MINUTE_MS } from '#domain/time/instants.js';
 import { countOf } from '#domain/words.js';
-import { newId, sliceOf } from '../../db/rows.js';
+import { countRows, newId, sliceOf } from '../../db/rows.js';
 import { providerRows } from '../providers/providerQueries.js';
 import { allProviders, spanOf } from '../providers/roster.js';
 import { calendarsOf, periodOf } from '../schedule/calendarService.js';
@@ -26,11 +26,6 @@ const JOB_FIELDS = [
   'teamId',
   'version',
 ];
-
-const countRows = async (query) => {
-  const counting = query.clearSelect().select(({ fn }) => fn.countAll().as('count'));
-  return Number((await counting.executeTakeFirstOrThrow()).count);
-};
 
 const checkSize = async (ctx, request) => {
   const seats = await countRows(openJobRows(ctx, periodOf(ctx, request)));

@@ -1,18 +1,17 @@
 // Suggests a chain of moves that frees someone for a job, and makes it once a dispatcher approves.
-import { canBeOffered, hasStarted } from '#domain/assignments/offers.js';
+import { canBeOffered } from '#domain/assignments/offers.js';
 import { isUnfilled } from '#domain/assignments/states.js';
 import { obstacleJudge } from '#domain/planner/obstacles.js';
 import { plannerProblem } from '#domain/planner/problems.js';
-import { findRescue, isAnyoneFree } from '#domain/planner/rescue.js';
+import { findRescue, isAnyoneFree, isMovable } from '#domain/planner/rescue.js';
 import { indexBy, pick } from '#domain/records.js';
 import { whereIn } from '../../db/rows.js';
+import { letOthersRun } from '../../runtime/pacing.js';
 import { assignmentRows, findAssignment } from '../assignments/assignmentStore.js';
 import { reassign } from '../offers/holdService.js';
 import { findCandidates } from '../offers/offerService.js';
 import { candidatesFor } from '../providers/roster.js';
-import { letOthersIn, loadBareSeats, loadSeats } from './seatQueries.js';
-
-const isMovable = (job, now) => job.status === 'accepted' && !hasStarted(job, now);
+import { loadBareSeats, loadSeats } from './seatQueries.js';
 
 /** `needed` is false while someone is free. `moves` is empty if no chain was found. */
 export const suggestRescue = async (ctx, id) => {
@@ -30,7 +29,7 @@ export const suggestRescue = async (ctx, id) => {
   const providers = await candidatesFor(ctx, job);
   if (isAnyoneFree(seat, providers)) return { needed: false, moves: [] };
 
-  const chain = await findRescue(seat, providers, loadMovable, letOthersIn);
+  const chain = await findRescue(seat, providers, loadMovable, letOthersRun);
   const moves = (chain ?? []).map(({ seat: moved, provider, availability }, index) => ({
     assignmentId: moved.id,
     ...pick(jobs.get(moved.id), ['reference', 'title', 'start', 'end', 'version']),

@@ -1,27 +1,24 @@
 // Loads jobs and providers as the planner takes them.
-import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
 import { bookingOf, withBookings } from '#domain/planner/obstacles.js';
 import { groupBy, pick } from '#domain/records.js';
 import { addHours, DAY_MS, rangeOf } from '#domain/time/instants.js';
 import { overlaps } from '#domain/time/ranges.js';
-import { inChunks, whereIn } from '../../db/rows.js';
+import { whereIn } from '../../db/rows.js';
+import { inTurns } from '../../runtime/pacing.js';
 import { assignmentRows } from '../assignments/assignmentStore.js';
+import { earliestStart, startingWithin } from '../assignments/jobSpans.js';
 import { loadContinuity, loadNeeds } from '../matching/matchQueries.js';
 import { candidatesFor } from '../providers/roster.js';
 
 // Fewer than PostgreSQL's pool has connections.
 const QUERIES_AT_ONCE = 6;
 
-/** SQLite answers at once, so a long run of queries would otherwise hold up every request. */
-export const letOthersIn = () => new Promise(setImmediate);
-
 /** The open jobs that start within `period` and can still be offered. */
 export const openJobRows = (ctx, period) =>
   assignmentRows(ctx)
     .where('status', '=', 'open')
     .where('start', '>', ctx.now)
-    .where('start', '>=', period.start)
-    .where('start', '<', period.end);
+    .$call(startingWithin(period));
 
 const loadRefusals = async ({ db }, ids) => {
   const whoAndWhich = ['assignmentId', 'providerId'];
@@ -43,17 +40,13 @@ const loadContinuities = async (ctx, jobs) => {
   const distinct = [...new Map(jobs.map((job) => [circleOf(job), job]))];
   const continuities = new Map();
   const load = async ([circle, job]) => continuities.set(circle, await loadContinuity(ctx, job));
-  for (let from = 0; from < distinct.length; from += QUERIES_AT_ONCE) {
-    await Promise.all(distinct.slice(from, from + QUERIES_AT_ONCE).map(load));
-    await letOthersIn();
-  }
+  await inTurns(distinct, (some) => Promise.all(some.map(load)), QUERIES_AT_ONCE);
   return continuities;
 };
 
 /** Assignments as seats, in the same order, with all that can rule a provider out. */
 export const loadBareSeats = (ctx, jobs) =>
-  inChunks(jobs, async (chunk) => {
-    await letOthersIn();
+  inTurns(jobs, async (chunk) => {
     const needs = await loadNeeds(ctx, chunk);
     const refusals = await loadRefusals(
       ctx,
@@ -83,17 +76,16 @@ const loadSoleOffers = async (ctx, span) => {
     .where('assignments.status', '=', 'offered')
     .where('offers.status', '=', 'pending')
     .where('offers.expiresAt', '>', ctx.now)
-    .where('start', '>', addHours(span.start, -24 * MAX_JOB_DAYS))
+    .where('start', '>', earliestStart(span.start))
     .where('start', '<', addHours(span.end, 24))
     .execute();
   const sole = [...groupBy(offered, 'id').values()].filter(({ length }) => length === 1).flat();
-  const bookings = await inChunks(sole, async (chunk) => {
-    await letOthersIn();
-    return (await loadNeeds(ctx, chunk)).map((needs, index) => ({
+  const bookings = await inTurns(sole, async (chunk) =>
+    (await loadNeeds(ctx, chunk)).map((needs, index) => ({
       providerId: chunk[index].offeredTo,
       ...bookingOf({ reference: chunk[index].reference, needs }),
-    }));
-  });
+    })),
+  );
   return groupBy(bookings, 'providerId');
 };
 

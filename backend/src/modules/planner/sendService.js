@@ -4,13 +4,14 @@ import { statusWords } from '#domain/assignments/states.js';
 import { jobsOf } from '#domain/planner/makePlan.js';
 import { barsPin, describeObstacle, obstacleJudge } from '#domain/planner/obstacles.js';
 import { plannerProblem } from '#domain/planner/problems.js';
-import { indexBy, pick, unique } from '#domain/records.js';
+import { indexBy, pick, valuesOf } from '#domain/records.js';
 import { whereIn } from '../../db/rows.js';
+import { inTurns } from '../../runtime/pacing.js';
 import { assignmentRows } from '../assignments/assignmentStore.js';
 import { tellProviders, writeOffers } from '../offers/offerService.js';
 import { candidatesById, spanOf } from '../providers/roster.js';
 import { findPlan, updatePlan } from './planStore.js';
-import { letOthersIn, loadBareSeats } from './seatQueries.js';
+import { loadBareSeats } from './seatQueries.js';
 
 // A transaction holds the whole agency, so a large plan goes out in several.
 const JOBS_PER_TRANSACTION = 12;
@@ -33,7 +34,7 @@ const sendTeams = async (ctx, teams) => {
     proposed.map(({ id }) => id),
   );
   const [jobsById, seats] = [indexBy(jobs, 'id'), indexBy(await loadBareSeats(ctx, jobs), 'id')];
-  const providerIds = unique(proposed.map(({ providerId }) => providerId));
+  const providerIds = valuesOf(proposed, 'providerId');
   const providers = indexBy(await candidatesById(ctx, providerIds, spanOf(jobs)), 'id');
   const presentOf = ({ id, providerId }) => ({
     job: jobsById.get(id),
@@ -81,15 +82,15 @@ export const sendPlan = async (reading, id, { dropped }, runtime) => {
 
   const teams = teamsToSend(plan.proposal, dropped);
   const outcome = { sent: 0, skipped: [] };
-  for (let from = 0; from < teams.length; from += JOBS_PER_TRANSACTION) {
+  const sendSome = async (some, from) => {
     const { sent, skipped } = await write(async (ctx) => {
       await updatePlan(ctx, id, { progress: from / teams.length });
-      return sendTeams(ctx, teams.slice(from, from + JOBS_PER_TRANSACTION));
+      return sendTeams(ctx, some);
     });
     outcome.sent += sent;
     outcome.skipped.push(...skipped);
-    await letOthersIn();
-  }
+  };
+  await inTurns(teams, sendSome, JOBS_PER_TRANSACTION);
   await write((ctx) =>
     updatePlan(ctx, id, { status: 'sent', progress: 1, outcome, proposal: null }),
   );

@@ -1,12 +1,14 @@
 // Loads providers with all that matching needs to know of them.
 import { isOnSite } from '#domain/assignments/kinds.js';
 import { HELD_STATUSES } from '#domain/assignments/states.js';
-import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
+import { CLEARANCE_FIELDS } from '#domain/credentials/clearance.js';
 import { searchKey } from '#domain/fields.js';
 import { groupBy, indexBy } from '#domain/records.js';
 import { addDays } from '#domain/time/calendar.js';
-import { addHours, rangeOf } from '#domain/time/instants.js';
+import { rangeOf } from '#domain/time/instants.js';
 import { whereIn } from '../../db/rows.js';
+import { endingAfter } from '../assignments/jobSpans.js';
+import { blockRows } from '../availability/availabilityQueries.js';
 
 export const providerRows = ({ db, agency }) =>
   db
@@ -33,8 +35,7 @@ const heldJobs = (db, { start, end }) =>
       'lng',
     ])
     .where('status', 'in', HELD_STATUSES)
-    .where('start', '>', addHours(start, -24 * MAX_JOB_DAYS))
-    .where('end', '>', start)
+    .$call(endingAfter(start))
     .$if(Boolean(end), (query) => query.where('start', '<', end))
     .orderBy('start');
 
@@ -57,31 +58,13 @@ export const withMatchFacts = async ({ db }, rows, span) => {
   const byProvider = async (query) =>
     groupBy(await whereIn(query, 'providerId', ids), 'providerId');
   const credentials = await byProvider(
-    db
-      .selectFrom('credentials')
-      .select([
-        'id',
-        'providerId',
-        'typeKey',
-        'status',
-        'verifiedAt',
-        'issuedOn',
-        'expiresOn',
-        'language',
-        'state',
-      ])
-      .where('deletedAt', 'is', null),
+    db.selectFrom('credentials').select(CLEARANCE_FIELDS).where('deletedAt', 'is', null),
   );
+  // The local date can be the day before the UTC one.
   const blocks = await byProvider(
-    db
-      .selectFrom('availabilityBlocks')
-      .select(['providerId', 'weekday', 'date', 'startTime', 'endTime', 'kind'])
-      .where((where) =>
-        where.or([
-          where('date', 'is', null),
-          where('date', '>=', addDays(span.start.slice(0, 10), -2)),
-        ]),
-      ),
+    blockRows({ db }, addDays(span.start.slice(0, 10), -1))
+      .clearSelect()
+      .select(['providerId', 'weekday', 'date', 'startTime', 'endTime', 'kind']),
   );
   const jobs = await byProvider(heldJobs(db, span));
   // Spread into a literal, each record would get a shape of its own in V8, which slows every read.

@@ -5,7 +5,7 @@ import { languageName, resolveLanguages } from '#domain/languages/languages.js';
 import { isEligible, objectionsTo } from '#domain/matching/eligibility.js';
 import { fitFor, warningsOf } from '#domain/matching/fit.js';
 import { rankEligible } from '#domain/matching/ranking.js';
-import { indexBy, unique } from '#domain/records.js';
+import { byStart, indexBy, unique } from '#domain/records.js';
 import { standingDuring, thisMinute } from '#domain/schedule/standing.js';
 import { instantsOf, rangeOf } from '#domain/time/instants.js';
 import { sliceOf } from '../../db/rows.js';
@@ -13,7 +13,7 @@ import { findAssignment } from '../assignments/assignmentStore.js';
 import { loadContinuity, loadNeeds } from '../matching/matchQueries.js';
 import { filterProviders } from '../providers/providerService.js';
 import { allProviders, candidatesFor } from '../providers/roster.js';
-import { byStart, calendarsOf, periodOf } from './calendarService.js';
+import { calendarsOf, periodOf } from './calendarService.js';
 import {
   heldJobsOf,
   jobsWithIds,

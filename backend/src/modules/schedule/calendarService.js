@@ -1,7 +1,7 @@
 // Providers' jobs and availability over a run of days: one person's calendar, or rows of the board.
 import { availabilityWithin } from '#domain/availability/expand.js';
-import { groupBy } from '#domain/records.js';
-import { addDays, localDate, spanOfDays } from '#domain/time/calendar.js';
+import { byStart, groupBy } from '#domain/records.js';
+import { addDays, agencyToday, spanOfDays } from '#domain/time/calendar.js';
 import { rangeOf, toInstant } from '#domain/time/instants.js';
 import { clipRanges } from '#domain/time/ranges.js';
 import { whereIn } from '../../db/rows.js';
@@ -11,12 +11,10 @@ import { providerRows, withWorkElsewhere } from '../providers/providerQueries.js
 import { heldJobsOf, offeredJobsOf } from './scheduleQueries.js';
 
 /** The days that a query names, as `{from, to, start, end}`. They begin today unless it says. */
-export const periodOf = ({ agency, now }, { from = localDate(now, agency.timeZone), days }) => {
+export const periodOf = (ctx, { from = agencyToday(ctx), days }) => {
   const to = addDays(from, days - 1);
-  return { from, to, ...spanOfDays(from, to, agency.timeZone) };
+  return { from, to, ...spanOfDays(from, to, ctx.agency.timeZone) };
 };
-
-export const byStart = (a, b) => ((a.start === b.start ? a.id < b.id : a.start < b.start) ? -1 : 1);
 
 export const calendarsOf = async (ctx, providers, period) => {
   const ids = providers.map(({ id }) => id);

@@ -1,9 +1,8 @@
 // What the board and the calendar show of jobs. Each column is one that an offer may show too.
-import { MAX_JOB_DAYS } from '#domain/assignments/schemas.js';
 import { HELD_STATUSES, UNFILLED_STATUSES } from '#domain/assignments/states.js';
-import { addHours } from '#domain/time/instants.js';
 import { whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
+import { endingAfter } from '../assignments/jobSpans.js';
 
 const JOB_COLUMNS = [
   'assignments.id',
@@ -19,14 +18,12 @@ const JOB_COLUMNS = [
   'assignments.status',
 ];
 
-// The first bound lets an index serve a question about `end`.
 const jobsWithin = ({ db }, { start, end }) =>
   db
     .selectFrom('assignments')
     .select(JOB_COLUMNS)
-    .where('start', '>', addHours(start, -24 * MAX_JOB_DAYS))
-    .where('start', '<', end)
-    .where('end', '>', start);
+    .$call(endingAfter(start))
+    .where('start', '<', end);
 
 export const heldJobsOf = (ctx, providerIds, span) =>
   whereIn(
