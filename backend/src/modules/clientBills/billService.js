@@ -4,7 +4,7 @@ import { billingProblem } from '#domain/billing/problems.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { totalOf } from '#domain/money/amounts.js';
 import { found } from '#domain/problems.js';
-import { groupBy, pick, unique } from '#domain/records.js';
+import { groupBy, pick, valuesOf } from '#domain/records.js';
 import { bulkInsert } from '../../db/bulkInsert.js';
 import { newId, pageOf, whereIn } from '../../db/rows.js';
 import { markJobs } from '../billing/chargeableJobs.js';
@@ -21,7 +21,7 @@ export const filteredBills = ({ db, agency }, { status, clientId }) =>
     .$if(Boolean(status), (query) => query.where('clientBills.status', '=', status))
     .$if(Boolean(clientId), (query) => query.where('clientBills.clientId', '=', clientId));
 
-const jobIdsOf = (lines = []) => unique(lines.map(({ assignmentId }) => assignmentId));
+const jobIdsOf = (lines = []) => valuesOf(lines, 'assignmentId');
 
 export const listBills = async (ctx, query) => {
   const page = await pageOf(filteredBills(ctx, query), query, ['id'], 'desc');

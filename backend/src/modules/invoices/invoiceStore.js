@@ -3,7 +3,7 @@ import { LINE_FIELDS } from '#domain/billing/lines.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { found } from '#domain/problems.js';
 import { groupBy, pick } from '#domain/records.js';
-import { pageOf, whereIn } from '../../db/rows.js';
+import { countsBy, pageOf, whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { markJobs } from '../billing/chargeableJobs.js';
 import { deleteFile, describeFiles } from '../files/fileStore.js';
@@ -25,13 +25,7 @@ export const filteredInvoices = (ctx, { status, providerId }) =>
     .$if(Boolean(status), (query) => query.where('invoices.status', 'in', status))
     .$if(Boolean(providerId), (query) => query.where('invoices.providerId', '=', providerId));
 
-export const countInvoices = async (ctx) => {
-  const rows = await visibleInvoices(ctx)
-    .select((select) => ['status', select.fn.countAll().as('count')])
-    .groupBy('status')
-    .execute();
-  return Object.fromEntries(rows.map(({ status, count }) => [status, count]));
-};
+export const countInvoices = (ctx) => countsBy(visibleInvoices(ctx), 'status');
 
 export const findInvoice = async (ctx, id) =>
   found(await filteredInvoices(ctx, {}).where('invoices.id', '=', id).executeTakeFirst());

@@ -1,7 +1,7 @@
 // Reading the inbox, and marking it seen.
 import { remindersFor, MAX_REMINDERS } from '#domain/notifications/reminders.js';
 import { indexBy } from '#domain/records.js';
-import { pageOf, whereIn } from '../../db/rows.js';
+import { countRows, pageOf, whereIn } from '../../db/rows.js';
 
 export const NOTIFICATION_FIELDS = [
   'id',
@@ -13,15 +13,11 @@ export const NOTIFICATION_FIELDS = [
   'seenAt',
 ];
 
-export const countUnread = async ({ db, user }) => {
-  const { unread } = await db
-    .selectFrom('notifications')
-    .select(({ fn }) => fn.countAll().as('unread'))
-    .where('userId', '=', user.id)
-    .where('seenAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return { unread: Number(unread) };
-};
+export const countUnread = async ({ db, user }) => ({
+  unread: await countRows(
+    db.selectFrom('notifications').where('userId', '=', user.id).where('seenAt', 'is', null),
+  ),
+});
 
 // Each provider numbers their own invoices, and a push names nobody, so the inbox says whose it is.
 const withAuthors = async ({ db }, items) => {
