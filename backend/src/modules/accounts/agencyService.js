@@ -52,6 +52,7 @@ export const editAgency = async (ctx, fields) => {
   await refuseRemovingUsedLanguages(ctx, after);
 
   await ctx.db.updateTable('agencies').set(changes).where('id', '=', after.id).execute();
+  const before = ctx.agency;
   ctx.agency = after;
   ctx.announce(
     'agency',
@@ -59,5 +60,6 @@ export const editAgency = async (ctx, fields) => {
     (await allProviders(ctx)).map(({ id }) => id),
   );
   if (BEARS_ON_ELIGIBILITY.some((name) => name in changes)) await recheckJobs(ctx, {});
+  await ctx.emit('agency.changed', { before });
   return presentAgency(after);
 };

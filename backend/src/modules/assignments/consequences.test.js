@@ -10,7 +10,7 @@ import {
   pushKinds,
   reload,
 } from '../../../testing/jobs.js';
-import { at, bookedJob, newJob, verifiedCredential } from '../../../testing/people.js';
+import { at, bookedJob, newJob, verifiedCredential, ZONE } from '../../../testing/people.js';
 import { serverForTests } from '../../../testing/testServer.js';
 
 const server = serverForTests();
@@ -45,6 +45,20 @@ describe("a booked job that is moved within its holder's time off", () => {
     expect(repriced.duringTimeOff).toBe(false);
     expect((await moveTo(repriced, '01-15')).duringTimeOff).toBe(true);
   });
+});
+
+test("a new time zone moves the providers' time off over and off their booked jobs", async () => {
+  const job = await bookedJob(admin, provider);
+  await provider.post('/availability', {
+    weekday: 3,
+    startTime: '06:00',
+    endTime: '08:00',
+    kind: 'unavailable',
+  });
+  await admin.patch('/agency', { timeZone: 'America/Los_Angeles' });
+  expect(await attentionKinds(admin)).toEqual(['time-off']);
+  await admin.patch('/agency', { timeZone: ZONE });
+  expect((await reload(admin, job)).duringTimeOff).toBe(false);
 });
 
 test.each([

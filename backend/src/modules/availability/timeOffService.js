@@ -8,12 +8,11 @@ import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { blocksFrom } from './availabilityQueries.js';
 
 // Someone who has checked in is there, and may well tap "busy" for that very reason.
+const allComingJobs = (ctx) =>
+  assignmentRows(ctx).where('status', '=', 'accepted').$call(endingAfter(ctx.now));
+
 const comingJobs = (ctx, providerId) =>
-  assignmentRows(ctx)
-    .where('providerId', '=', providerId)
-    .where('status', '=', 'accepted')
-    .$call(endingAfter(ctx.now))
-    .orderBy('start');
+  allComingJobs(ctx).where('providerId', '=', providerId).orderBy('start');
 
 const summarise = (job) => pick(job, ['id', 'reference', 'title', 'start', 'end']);
 
@@ -53,6 +52,16 @@ export const flagMovedJobs = async (ctx, { providerId, assignmentIds }) =>
   flagJobs(ctx, providerId, await blocksFrom(ctx, providerId), ({ id }) =>
     assignmentIds.includes(id),
   );
+
+/** Blocks are on the wall clock and jobs are not, so a new time zone moves one against the other. */
+export const flagJobsInNewZone = async (ctx, { before: { timeZone } }) => {
+  if (timeZone === ctx.agency.timeZone) return;
+  const holders = await allComingJobs(ctx).clearSelect().select('providerId').distinct().execute();
+  for (const { providerId } of holders) {
+    const blocks = await blocksFrom(ctx, providerId);
+    await flagJobs(ctx, providerId, blocks, (job) => !fallsInTimeOff(job, blocks, timeZone));
+  }
+};
 
 /** Lowers the flag of a job that has moved out of the time off, or away from its holder. */
 export const settleTimeOff = async (ctx, { before, after }) => {
