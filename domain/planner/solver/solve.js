@@ -7,7 +7,7 @@ import { seededRandom } from './random.js';
 import { settle } from './settle.js';
 
 // A cold market finds shorter routes, and a warm one fills a crowded day a little better.
-const TEMPERATURES = [9, 22, 14, 30];
+const TEMPERATURES = [6, 22, 12, 30];
 const SHARE_FOR_MARKETS = 0.7;
 // How long each market's plan is improved before they are compared, against the market's own time.
 const FIRST_IMPROVEMENT = 0.25;
