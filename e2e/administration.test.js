@@ -125,12 +125,14 @@ test('a freelancer joins a second agency, hears of offers at the first, and swit
   await phone.fill('Invite code', (await south.post('/invites')).code);
   await phone.press('Join agency');
   await phone.sees(/^(Set up your profile|Profile setup)$/);
-  await phone.fill('Name', 'Sample Freelancer');
-  await phone.tick('Interpreting');
+  expect(await phone.field('Hourly rate').inputValue()).toBe('');
   await phone.fill('Hourly rate', '50');
   await phone.press('Save profile');
 
   await phone.tab('Schedule');
+  expect((await south.get('/providers')).items).toMatchObject([
+    { name: person.name, serviceTypes: ['interpreting'], languages: [expect.any(String)] },
+  ]);
   await phone.sees('1 offer at North Access');
   expect(await phone.text(job.title).count()).toBe(0);
   await phone.press('Switch to North Access');

@@ -1,6 +1,7 @@
 // The slips that people make: a double tap, a mistyped code, a name that is nearly right.
 import { FIXED_CODE } from '../backend/testing/apiClient.js';
 import {
+  assign,
   at,
   bookedJob,
   newAgency,
@@ -72,6 +73,20 @@ test('after a mistyped code, the right one can be typed straight away', async ()
   await admin.sees('No assignments yet');
 });
 
+test('a code still serves after the page was reloaded', async () => {
+  const agency = await newAgency(server);
+  const admin = await open(server);
+  await admin.fill('E-mail address', agency.email);
+  await admin.press('Send code');
+  await admin.sees('Enter your code');
+  await admin.page.reload();
+  await admin.fill('E-mail address', agency.email);
+  await admin.press('I already have a code');
+  await admin.page.locator('[aria-label="Code digit"]:focus').waitFor();
+  await admin.page.keyboard.insertText(FIXED_CODE);
+  await admin.sees('No assignments yet');
+});
+
 test('profile setup asks for a name, and does not pass the e-mail address off as one', async () => {
   const { code } = await (await newAgency(server)).post('/invites', {});
   const person = await signIn(server);
@@ -97,6 +112,49 @@ test('Match says who has just returned the job', async () => {
   await person.post(`/assignments/${job.id}/return`, { reason: 'My car broke down' });
   const admin = await open(agency, { path: `assignments/job/${job.id}/match` });
   await admin.within(person.name).sees('Returned this job');
+});
+
+test('a change to a whole series is acknowledged at once', async () => {
+  const agency = await newAgency(server);
+  const person = await newProvider(agency);
+  await newJob(agency, { repeat: { weekdays: [3], until: '2027-01-27' } });
+  const dates = (await agency.get('/assignments')).items;
+  for (const date of dates) await assign(agency, date, person);
+  const { id, version } = await agency.get(`/assignments/${dates[0].id}`);
+  await agency.patch(`/assignments/${id}`, { version, payRate: 55, dates: 'later' });
+
+  const phone = await open(person, { path: `schedule/job/${id}` });
+  await phone.sees(/Also to check: Wed 20 Jan.*Wed 27 Jan/);
+  await phone.screenshot('ack');
+  await phone.press('Acknowledge all 3 dates');
+  await phone.seesNo('Please check this job');
+  const { items } = await agency.get('/assignments');
+  expect(items.map((date) => date.awaitingAcknowledgement)).toEqual([false, false, false]);
+});
+
+test('a pasted code is sent once, so a deactivated provider reads the true reason', async () => {
+  const agency = await newAgency(server);
+  const person = await newProvider(agency);
+  await agency.post(`/providers/${person.id}/deactivate`);
+  const phone = await open(server);
+  const tries = [];
+  phone.page.on('request', (call) => call.url().endsWith('/auth/verify') && tries.push(call));
+  await phone.fill('E-mail address', person.email);
+  await phone.press('Send code');
+  await phone.page.locator('[aria-label="Code digit"]:focus').waitFor();
+  await phone.page.keyboard.insertText(FIXED_CODE);
+  await phone.sees(/^This account has been deactivated/);
+  await phone.settle();
+  expect(tries).toHaveLength(1);
+});
+
+test('a search that misses a past job offers to look in all of them', async () => {
+  const agency = await newAgency(server);
+  const job = await newJob(agency, { start: at('01-05 09:00'), end: at('01-05 10:00') });
+  const admin = await open(agency, { path: 'assignments' });
+  await admin.fill('Search jobs', job.reference);
+  await admin.press('Look in all jobs');
+  await admin.sees(job.title);
 });
 
 test('the editor says when a required credential is not a listed type', async () => {

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { set, useForm } from 'react-hook-form';
 import { parseFields } from '#domain/fields.js';
 import { Problem } from '#domain/problems.js';
@@ -22,6 +22,8 @@ export const useSchemaForm = ({
 }) => {
   const [shownFields] = useState(() => new Set());
   const [failure, setFailure] = useState(null);
+  // A second submit can come before `write.busy` is drawn, as when a code is pasted.
+  const submitting = useRef(false);
 
   const fieldErrors = ({ fields = {} }) =>
     Object.entries(fields).map(([name, message]) => [fieldOf(name), { type: 'check', message }]);
@@ -68,10 +70,13 @@ export const useSchemaForm = ({
     return onSaved?.(reply, input);
   };
 
-  const submit = () => {
-    if (write.busy || write.offline) return undefined;
+  const submit = async () => {
+    if (submitting.current || write.busy || write.offline) return;
+    submitting.current = true;
     setFailure(null);
-    return form.handleSubmit(save, () => explain(check(form.getValues()).problem ?? {}))();
+    await form
+      .handleSubmit(save, () => explain(check(form.getValues()).problem ?? {}))()
+      .finally(() => (submitting.current = false));
   };
 
   return { ...form, submit, write, failure, clearFailure: () => setFailure(null), shownFields };

@@ -8,7 +8,7 @@ import { forgetSecret, readSecret, saveSecret } from '../services/secrets';
 import { readServerAddress, saveServerAddress } from '../services/serverAddress';
 import { toastFailure } from '../services/toast';
 
-const SIGNED_OUT = { token: null, me: null, expired: false };
+const SIGNED_OUT = { token: null, me: null, expired: false, earlierMe: null };
 
 export const useSessionStore = create(() => ({ ready: false, serverUrl: '', ...SIGNED_OUT }));
 
@@ -48,7 +48,11 @@ export const refreshMe = async () => {
   const reply = await api.get('/me');
   if (token !== getState().token) return;
   const me = { ...reply, clockOffsetMs: toMs(reply.now) - Date.now() };
-  setState({ me });
+  // `earlierMe` is who they were at the agency before this one.
+  setState(({ me: before }) => ({
+    me,
+    ...(before?.user?.id !== me.user?.id && { earlierMe: before }),
+  }));
   const meKey = me.user && personalKey(me.user, 'me');
   if (meKey) await AsyncStorage.setItem(meKey, JSON.stringify(me));
   await saveSecret(JSON.stringify({ token, meKey }));

@@ -28,6 +28,7 @@ const USER_FIELDS = [
   'phone',
   'role',
   'active',
+  'pushToken',
   'profileComplete',
 ];
 

@@ -8,6 +8,7 @@ import {
   cancelSchema,
   checkOutSchema,
   seatSchema,
+  seriesAcceptSchema,
   timeCorrectionSchema,
   versionSchema,
   workedTimesSchema,
@@ -26,6 +27,7 @@ import { addSeat, bookJob, locateJob } from './bookingService.js';
 import { cancelAssignment, editAssignment, locateEdit } from './editService.js';
 import {
   acknowledge,
+  acknowledgeSeries,
   checkIn,
   checkOut,
   declineCorrection,
@@ -34,6 +36,7 @@ import {
   setWorkedTimes,
 } from './holderService.js';
 import { jobAction } from './jobAction.js';
+import { listReturns } from './returnEvents.js';
 
 export const routes = [
   {
@@ -107,6 +110,14 @@ export const routes = [
     handle: (ctx, { params, query }) => listHistory(ctx, params.id, query),
   },
   {
+    method: 'get',
+    path: '/assignments/:id/returns',
+    summary: 'Each time that a provider gave the job back, newest first',
+    access: ADMINS,
+    query: pageQuery,
+    handle: (ctx, { params, query }) => listReturns(ctx, params.id, query),
+  },
+  {
     method: 'post',
     path: '/assignments/:id/seats',
     summary: 'Add a seat to a job; the reply is the new seat',
@@ -139,6 +150,13 @@ export const routes = [
   ),
   jobAction('return', PROVIDERS, 'Give an accepted job back', returnAssignment, reasonSchema),
   jobAction('acknowledge', PROVIDERS, 'Acknowledge a change', acknowledge, versionSchema),
+  jobAction(
+    'acknowledge-series',
+    PROVIDERS,
+    'Acknowledge changes to several dates, all or none',
+    acknowledgeSeries,
+    seriesAcceptSchema,
+  ),
   jobAction('check-in', PROVIDERS, 'Record the start of work', checkIn),
   jobAction('check-out', PROVIDERS, 'Record the end of work', checkOut, checkOutSchema),
   jobAction(

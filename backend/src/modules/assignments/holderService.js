@@ -49,6 +49,10 @@ export const acknowledge = async (ctx, id, { version }) => {
     );
 };
 
+export const acknowledgeSeries = async (ctx, _id, { dates }) => {
+  for (const date of dates) await acknowledge(ctx, date.id, date);
+};
+
 // The first check-in and the first check-out win; a repeat changes nothing.
 export const checkIn = async (ctx, id) => {
   const job = await findHeld(ctx, id);

@@ -15,6 +15,7 @@ export const providerRows = ({ db, agency }) =>
     .selectFrom('users')
     .innerJoin('providerProfiles', 'providerProfiles.userId', 'users.id')
     .select(['users.id', 'authId', 'name', 'email', 'phone', 'active', 'profileComplete'])
+    .select(['agencyId', 'role'])
     .selectAll('providerProfiles')
     .where('agencyId', '=', agency.id)
     .where('role', '=', 'provider');

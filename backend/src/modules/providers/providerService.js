@@ -22,6 +22,8 @@ const presentProvider = (provider) =>
   pick(provider, [
     'id',
     'userId',
+    'agencyId',
+    'role',
     'name',
     'email',
     'phone',

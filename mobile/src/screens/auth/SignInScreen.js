@@ -2,6 +2,7 @@
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { codeRequestSchema } from '#domain/accounts/schemas.js';
+import Button from '../../components/common/Button';
 import Doorway from '../../components/common/Doorway';
 import Field from '../../components/forms/Field';
 import Submit from '../../components/forms/Submit';
@@ -35,6 +36,11 @@ const SignInScreen = ({ navigation }) => {
     },
     onSaved: ({ delivery }, { email }) => navigation.navigate('Code', { email, delivery }),
   });
+  // A phone may close the app, or reload the page, while its owner reads the e-mail.
+  const enterCode = form.handleSubmit(async ({ email, serverUrl }) => {
+    await chooseServer(serverUrl);
+    navigation.navigate('Code', { email });
+  });
 
   return (
     <Doorway
@@ -63,6 +69,7 @@ const SignInScreen = ({ navigation }) => {
         />
       )}
       <Submit form={form} label="Send code" style={styles.button} />
+      <Button variant="plain" label="I already have a code" onPress={enterCode} />
     </Doorway>
   );
 };

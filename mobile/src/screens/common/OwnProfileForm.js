@@ -6,16 +6,31 @@ import Toggle from '../../components/forms/Toggle';
 import { useSaveProfile } from '../../hooks/useAccount';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useSession } from '../../hooks/useSession';
+import { useSessionStore } from '../../store/sessionStore';
+import { languageOptions } from '../../utils/options';
 import ProfileFields, { profileValues } from './ProfileFields';
 
+/** Fills the blanks of a new profile from the one at another agency, but for the rate. */
+const startedFrom = ({ user: { name, phone }, profile }, values, agency) => {
+  const known = languageOptions(agency).map(({ value }) => value);
+  const languages = profile?.languages.filter((code) => known.includes(code));
+  const filled = Object.entries({
+    name,
+    phone,
+    serviceTypes: profile?.serviceTypes,
+    languages,
+  }).filter(([field, value]) => value && !values[field].length);
+  return { ...values, ...Object.fromEntries(filled) };
+};
+
 const OwnProfileForm = () => {
-  const { user, profile, isAdmin } = useSession();
+  const { user, agency, profile, isAdmin } = useSession();
+  const earlier = useSessionStore(({ earlierMe }) => earlierMe);
+  const values = profileValues({ ...user, ...profile });
   const form = useSchemaForm({
     schema: isAdmin ? adminProfileSchema : providerProfileSchema,
     defaultValues: {
-      ...profileValues({ ...user, ...profile }),
-      // Until it is given, the address stands in for the name.
-      ...(user.name === user.email && { name: '' }),
+      ...(earlier?.user && !user.profileComplete ? startedFrom(earlier, values, agency) : values),
       sharesBusyTimes: profile?.sharesBusyTimes ?? false,
     },
     write: useSaveProfile(),

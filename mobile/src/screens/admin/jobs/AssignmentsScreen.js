@@ -17,7 +17,7 @@ import { useSession } from '../../../hooks/useSession';
 import { optionsOf } from '../../../utils/options';
 import Slot from '../../common/Slot';
 import AdminJob from './AdminJob';
-import BoardFilters, { daysOf } from './BoardFilters';
+import BoardFilters, { daysOf, periodOf } from './BoardFilters';
 
 const NARROWINGS = { providerId: 'One provider', clientId: 'One client', seriesId: 'One series' };
 
@@ -100,7 +100,15 @@ const AssignmentsScreen = ({ navigation, route: { params = {} } }) => {
               emoji="🔍"
               title="No jobs match"
               message="Try other dates, or another status."
-            />
+            >
+              {(periodOf(params) !== 'all' || Boolean(params.status)) && (
+                <Button
+                  variant="outline"
+                  label="Look in all jobs"
+                  onPress={() => navigation.setParams({ period: 'all', status: undefined })}
+                />
+              )}
+            </EmptyState>
           )
         }
       />

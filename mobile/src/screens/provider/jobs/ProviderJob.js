@@ -10,15 +10,17 @@ import Loaded from '../../../components/common/Loaded';
 import Notice from '../../../components/common/Notice';
 import Page from '../../../components/common/Page';
 import Row from '../../../components/common/Row';
-import { useAssignment, useJobAction } from '../../../hooks/useAssignments';
+import { useAssignment } from '../../../hooks/useAssignments';
 import { useNow } from '../../../hooks/useNow';
 import { useMarkSeen, useOwnOffers } from '../../../hooks/useOffers';
+import { useOnline } from '../../../hooks/useOnline';
 import { useSession } from '../../../hooks/useSession';
 import { whyLost } from '../../../utils/offerGroups';
 import JobFacts from '../../common/jobs/JobFacts';
 import JobReasonDialog from '../../common/jobs/JobReasonDialog';
 import WorkedTimesDialog from '../../common/jobs/WorkedTimesDialog';
 import Slot from '../../common/Slot';
+import AcknowledgeNotice from './AcknowledgeNotice';
 import CheckButtons from './CheckButtons';
 import OfferCard from './OfferCard';
 
@@ -26,26 +28,12 @@ const Held = ({ job, now }) => {
   const { timeZone } = useSession();
   const [dialog, openDialog] = useState(null);
   const close = () => openDialog(null);
-  const acknowledge = useJobAction(job.id, 'acknowledge', { success: 'Acknowledged' });
-  const whenOnline = { offline: acknowledge.offline };
+  const whenOnline = { offline: !useOnline() };
   return (
     <>
       <JobHeading job={job} timeZone={timeZone}>
         {job.atRiskReason && <Notice tone="danger" title="At risk" message={job.atRiskReason} />}
-        {job.awaitingAcknowledgement && (
-          <Notice
-            tone="warning"
-            title="Please check this job"
-            message="It changed, or it clashes with your other work. Acknowledge it, or return it."
-          >
-            <Button
-              small
-              label="Acknowledge"
-              write={acknowledge}
-              onPress={() => acknowledge.run({ version: job.version })}
-            />
-          </Notice>
-        )}
+        {job.awaitingAcknowledgement && <AcknowledgeNotice job={job} />}
         {job.correctionRequest && <Notice message="Your time correction is with the agency." />}
         <CheckButtons job={job} />
         <Row wrap>
