@@ -12,4 +12,9 @@ config.watchFolders = [...config.watchFolders, join(root, 'domain')];
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, name.replace(/^#domain/, join(root, 'domain')), platform);
 
+// A module then runs when it is first used, so the first screen does not wait for all the others.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;

@@ -1,4 +1,5 @@
 // Cancels a job, recording why and whether it is still billed.
+import { useWatch } from 'react-hook-form';
 import { cancelSchema } from '#domain/assignments/schemas.js';
 import { isLateCancellation } from '#domain/billing/terms.js';
 import Text from '../../../components/common/Text';
@@ -10,6 +11,14 @@ import { useNow } from '../../../hooks/useNow';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import ScopeFields from './ScopeFields';
 
+const billingHint = (isLate, withLaterDates) => {
+  if (withLaterDates)
+    return 'Left as it is, only dates inside the late-cancellation window are charged. A change applies to every date.';
+  return isLate
+    ? 'It falls inside the late-cancellation window.'
+    : 'Tick if the client still pays for it.';
+};
+
 const CancelDialog = ({ job, onClose }) => {
   const isLate = isLateCancellation(job, useNow());
   const form = useSchemaForm({
@@ -20,6 +29,7 @@ const CancelDialog = ({ job, onClose }) => {
     write: useJobAction(job.id, 'cancel', { success: 'Cancelled' }),
     onSaved: onClose,
   });
+  const dates = useWatch({ control: form.control, name: 'dates' });
   return (
     <FormDialog
       {...{ form, onClose }}
@@ -46,11 +56,7 @@ const CancelDialog = ({ job, onClose }) => {
         name="billable"
         as={Toggle}
         label="Billable"
-        hint={
-          isLate
-            ? 'It falls inside the late-cancellation window.'
-            : 'Tick if the client still pays for it.'
-        }
+        hint={billingHint(isLate, dates === 'later')}
       />
     </FormDialog>
   );
