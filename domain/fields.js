@@ -128,6 +128,11 @@ export const pageQuery = z.object({
   cursor: text('Cursor', 2000).optional(),
 });
 
+/** Where the screens stop counting a history. */
+export const COUNT_CAP = 1000;
+
+export const countQuery = z.object({ atMost: wholeNumber('At most', 1, 100_000).optional() });
+
 /** The form of a name under which two spellings count as the same. */
 export const nameKey = (name) => name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 

@@ -112,6 +112,11 @@ const createAssignments = async (db) => {
   });
   const index = (name, columns, where) => createIndex(db, 'assignments', name, columns, { where });
   await index('day', ['agencyId', 'start', 'id', 'end']);
+  await index(
+    'overnight',
+    ['agencyId', 'start', 'id', 'end'],
+    'substr("end", 1, 10) > substr("start", 1, 10)',
+  );
   await index('status', ['agencyId', 'status', 'start', 'id', 'end']);
   await index('provider', ['providerId', 'start', 'id'], '"providerId" is not null');
   await index('provider_status', ['providerId', 'status', 'start'], '"providerId" is not null');

@@ -31,18 +31,25 @@ const readCursor = (cursor, length) => {
   return values;
 };
 
-/** One page of a query, ordered by text `columns` that are selected and together unique. */
+/**
+ * One page of a query, ordered by text `columns` that are selected and together unique. It may be a
+ * list of queries, where all the rows of each come before those of the next.
+ */
 export const pageOf = async (query, { limit, cursor }, columns, direction = 'asc') => {
-  let ordered = columns.reduce((partial, column) => partial.orderBy(column, direction), query);
-  if (cursor) {
-    const keys = sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
-    ordered = ordered.where(
-      keys,
-      direction === 'asc' ? '>' : '<',
-      sql`(${sql.join(readCursor(cursor, columns.length))})`,
-    );
+  const rows = [];
+  for (const part of [query].flat()) {
+    let ordered = columns.reduce((partial, column) => partial.orderBy(column, direction), part);
+    if (cursor) {
+      const keys = sql`(${sql.join(columns.map((column) => sql.ref(column)))})`;
+      ordered = ordered.where(
+        keys,
+        direction === 'asc' ? '>' : '<',
+        sql`(${sql.join(readCursor(cursor, columns.length))})`,
+      );
+    }
+    rows.push(...(await ordered.limit(limit + 1).execute()));
+    if (rows.length > limit) break;
   }
-  const rows = await ordered.limit(limit + 1).execute();
   const items = rows.slice(0, limit);
   const last =
     rows.length > limit && columns.map((column) => items.at(-1)[column.split('.').at(-1)]);
@@ -72,4 +79,15 @@ export const countRows = async (query) => (await counted(query).executeTakeFirst
 export const countsBy = async (query, column) => {
   const rows = await counted(query).select(column).groupBy(column).execute();
   return Object.fromEntries(rows.map((row) => [row[column], row.count]));
+};
+
+/** As `countsBy`, for these `values`. Each count stops at `atMost`, so a long history costs no more. */
+export const countsUpTo = async (db, query, column, values, atMost) => {
+  const counts = {};
+  for (const value of values) {
+    const some = query.where(column, '=', value).clearSelect().select(column).limit(atMost);
+    const count = await countRows(db.selectFrom(some.as('first')));
+    if (count) counts[value] = count;
+  }
+  return counts;
 };

@@ -8,6 +8,7 @@ import {
   SqliteDialect,
   SqliteDriver,
   SqliteQueryCompiler,
+  ValueNode,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { encodeJson } from './parameters.js';
@@ -41,8 +42,23 @@ const prepareTyped = (database, sql) => {
   };
 };
 
-// SQLite plans a statement again each time that its limit is bound.
-class PlainLimitCompiler extends SqliteQueryCompiler {
+const isStatusTest = ({ leftOperand, operator, rightOperand }) =>
+  leftOperand.column?.column?.name === 'status' &&
+  operator.operator === '=' &&
+  ValueNode.is(rightOperand) &&
+  /^[a-z_]+$/.test(rightOperand.value);
+
+// SQLite plans a statement again each time that its limit is bound, or a value that decides whether
+// a partial index serves it, as a status does. So these are written into the statement.
+class PlanOnceCompiler extends SqliteQueryCompiler {
+  visitBinaryOperation(node) {
+    super.visitBinaryOperation(
+      isStatusTest(node)
+        ? { ...node, rightOperand: ValueNode.createImmediate(node.rightOperand.value) }
+        : node,
+    );
+  }
+
   visitLimit(node) {
     if (Number.isInteger(node.limit.value)) this.append(`limit ${node.limit.value}`);
     else super.visitLimit(node);
@@ -97,7 +113,7 @@ export const openSqlite = (path) => {
   };
   const dialect = Object.assign(new SqliteDialect(config), {
     createDriver: () => new LockingDriver(config, file),
-    createQueryCompiler: () => new PlainLimitCompiler(),
+    createQueryCompiler: () => new PlanOnceCompiler(),
     createAdapter: () => new TransactionalAdapter(),
   });
   return new Kysely({ dialect });

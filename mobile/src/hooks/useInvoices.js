@@ -2,7 +2,7 @@
 import { useEffect, useState } from 'react';
 import { doneWords } from '#domain/billing/invoiceStates.js';
 import { MAX_INVOICE_JOBS } from '#domain/billing/schemas.js';
-import { MAX_PAGE_SIZE } from '#domain/fields.js';
+import { COUNT_CAP, MAX_PAGE_SIZE } from '#domain/fields.js';
 import { countOf } from '#domain/words.js';
 import { toast } from '../services/toast';
 import { useList, useRecord } from './useServerData';
@@ -19,7 +19,8 @@ export const useInvoices = (params) =>
   });
 
 export const useInvoiceCounts = () =>
-  useRecord('/invoices/counts', { live: ['invoice'], saved: true }).data;
+  useRecord('/invoices/counts', { params: { atMost: COUNT_CAP }, live: ['invoice'], saved: true })
+    .data;
 
 export const useSubmittedCount = () => useInvoiceCounts()?.submitted ?? 0;
 

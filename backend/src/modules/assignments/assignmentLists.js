@@ -4,11 +4,11 @@ import { searchKey } from '#domain/fields.js';
 import { byStart, indexBy } from '#domain/records.js';
 import { addDays, startOfDay } from '#domain/time/calendar.js';
 import { addHours } from '#domain/time/instants.js';
-import { contains, countsBy, pageOf, sliceOf } from '../../db/rows.js';
+import { contains, countsBy, countsUpTo, pageOf, sliceOf } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { assignmentRows, findAssignment } from './assignmentStore.js';
 import { presentAssignments } from './assignmentViews.js';
-import { endingAfter } from './jobSpans.js';
+import { endingAfter, inPartsEndingAfter } from './jobSpans.js';
 
 const offeredTo = ({ db, user }) =>
   db.selectFrom('offers').select('assignmentId').where('providerId', '=', user.id);
@@ -34,7 +34,6 @@ const visibleRows = (ctx, { when, providerId, clientId, seriesId, search }) => {
   if (!isAdmin(ctx))
     return when ? ownSchedule(ctx, rows, when) : rows.where('id', 'in', offeredTo(ctx));
   return rows
-    .$if(when === 'upcoming', endingAfter(ctx.now))
     .$if(when === 'past', (query) => query.where('start', '<', ctx.now).where('end', '<=', ctx.now))
     .$if(Boolean(providerId), (query) => query.where('providerId', '=', providerId))
     .$if(Boolean(clientId), (query) => query.where('clientId', '=', clientId))
@@ -42,32 +41,58 @@ const visibleRows = (ctx, { when, providerId, clientId, seriesId, search }) => {
     .$if(Boolean(search), (query) => query.where(contains('searchText', searchKey(search))));
 };
 
-/** The rows that the caller may see under these filters. `from` and `to` take in every job that touches those local days. */
-export const filteredAssignments = (ctx, { status, from, to, ...filters }) =>
+/** The instant that these filters need a job to end after, if any. */
+const sinceOf = (ctx, { when, from }) =>
+  [isAdmin(ctx) && when === 'upcoming' && ctx.now, from && startOfDay(from, ctx.agency.timeZone)]
+    .filter(Boolean)
+    .sort()
+    .at(-1);
+
+const rowsSinceEver = (ctx, { status, to, ...filters }) =>
   visibleRows(ctx, filters)
     .$if(Boolean(status?.length), (query) => query.where('status', 'in', status))
-    .$if(Boolean(from), (query) => query.$call(endingAfter(startOfDay(from, ctx.agency.timeZone))))
     .$if(Boolean(to), (query) =>
       query.where('start', '<', startOfDay(addDays(to, 1), ctx.agency.timeZone)),
     );
 
+/** The rows that the caller may see under these filters. `from` and `to` take in every job that touches those local days. */
+export const filteredAssignments = (ctx, filters) => {
+  const since = sinceOf(ctx, filters);
+  return rowsSinceEver(ctx, filters).$if(Boolean(since), endingAfter(since));
+};
+
 export const listAssignments = async (ctx, query) => {
-  const page = await pageOf(
-    filteredAssignments(ctx, query),
-    query,
-    ['start', 'id'],
-    query.when === 'past' ? 'desc' : 'asc',
-  );
+  const since = sinceOf(ctx, query);
+  const rows = rowsSinceEver(ctx, query);
+  const parts = since ? rows.$call(inPartsEndingAfter(since)) : [rows];
+  const page = await (query.when === 'past'
+    ? pageOf(parts.reverse(), query, ['start', 'id'], 'desc')
+    : pageOf(parts, query, ['start', 'id']));
   return { ...page, items: await presentAssignments(ctx, page.items) };
 };
 
-export const countAssignments = async (ctx, filters) => {
+const countByStatus = (ctx, { atMost, ...filters }) => {
   // Naming the statuses gives each its own range of an index.
   const status = filters.status?.length ? filters.status : STATUSES;
-  const counts = await countsBy(filteredAssignments(ctx, { ...filters, status }), 'status');
+  // These have indexes of their own, which would be walked once for each status.
+  const inOnePass = !atMost || filters.clientId || filters.seriesId;
+  return inOnePass
+    ? countsBy(filteredAssignments(ctx, { ...filters, status }), 'status')
+    : countsUpTo(
+        ctx.db,
+        filteredAssignments(ctx, { ...filters, status: [] }),
+        'status',
+        status,
+        atMost,
+      );
+};
+
+export const countAssignments = async (ctx, filters) => {
+  const counts = await countByStatus(ctx, filters);
+  const countOf = (status) => Math.min(counts[status] ?? 0, filters.atMost ?? Infinity);
   const any = await assignmentRows(ctx).clearSelect().select('id').limit(1).executeTakeFirst();
   return {
-    byStatus: Object.fromEntries(STATUSES.map((status) => [status, counts[status] ?? 0])),
+    byStatus: Object.fromEntries(STATUSES.map((status) => [status, countOf(status)])),
     agencyHasAssignments: Boolean(any),
   };
 };

@@ -13,7 +13,7 @@ import {
   versionSchema,
   workedTimesSchema,
 } from '#domain/assignments/schemas.js';
-import { pageQuery } from '#domain/fields.js';
+import { countQuery, pageQuery } from '#domain/fields.js';
 import { ADMINS, MEMBERS, PROVIDERS } from '../../middleware/authenticate.js';
 import { geocode } from '../providers/providerService.js';
 import {
@@ -50,9 +50,9 @@ export const routes = [
   {
     method: 'get',
     path: '/assignment-counts',
-    summary: 'How many assignments have each status',
+    summary: 'How many assignments have each status, counting no further than `atMost`',
     access: ADMINS,
-    query: assignmentFilterSchema,
+    query: assignmentFilterSchema.extend(countQuery.shape),
     handle: (ctx, { query }) => countAssignments(ctx, query),
   },
   {

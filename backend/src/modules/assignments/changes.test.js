@@ -175,7 +175,34 @@ describe('the board', () => {
       open: 2,
       accepted: 1,
     });
+    for (const filter of ['', `&clientId=${job.clientId}`])
+      expect((await admin.get(`/assignment-counts?atMost=1${filter}`)).byStatus).toMatchObject({
+        open: 1,
+        accepted: 1,
+        completed: 0,
+      });
     expect(await attentionKinds(admin)).toEqual(['unfilled', 'unfilled']);
+  });
+
+  test('jobs that run on from earlier days lead a day, on every page', async () => {
+    await newJob(admin, { title: 'Over', start: at('01-11 18:00'), end: at('01-11 21:00') });
+    await newJob(admin, { title: 'Week', start: at('01-11 09:00'), end: at('01-18 09:00') });
+    await newJob(admin, { title: 'Days', start: at('01-12 10:00'), end: at('01-13 10:00') });
+    await newJob(admin, { title: 'Night', start: at('01-12 22:00'), end: at('01-13 06:00') });
+    const inOrder = ['Week', 'Days', 'Night', job.title];
+    const paged = async (query) => {
+      const all = [];
+      for (let cursor = ''; cursor !== null;) {
+        const page = await admin.get(`/assignments?${query}${cursor && `&cursor=${cursor}`}`);
+        all.push(...page.items.map(({ title }) => title));
+        cursor = page.nextCursor;
+      }
+      return all;
+    };
+    for (const limit of [1, 2, 3, 4])
+      expect(await paged(`from=2027-01-13&limit=${limit}`)).toEqual(inOrder);
+    server.clock.set(at('01-19 09:00'));
+    expect(await paged('when=past&from=2027-01-13&limit=1')).toEqual(inOrder.toReversed());
   });
 
   test('unfilled jobs need attention by start, and those about to begin before all else', async () => {

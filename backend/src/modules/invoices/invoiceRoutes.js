@@ -6,7 +6,7 @@ import {
   rejectionSchema,
   reviewSchema,
 } from '#domain/billing/schemas.js';
-import { pageQuery } from '#domain/fields.js';
+import { countQuery, pageQuery } from '#domain/fields.js';
 import { ADMINS, MEMBERS } from '../../middleware/authenticate.js';
 import { NOTHING } from '../../middleware/mountRoute.js';
 import { DOCUMENT_UPLOAD } from '../files/fileStore.js';
@@ -52,9 +52,10 @@ export const routes = [
   {
     method: 'get',
     path: '/invoices/counts',
-    summary: 'How many invoices have each status',
+    summary: 'How many invoices have each status, counting no further than `atMost`',
     access: MEMBERS,
-    handle: countInvoices,
+    query: countQuery,
+    handle: (ctx, { query }) => countInvoices(ctx, query),
   },
   {
     method: 'get',

@@ -1,9 +1,10 @@
 // Reading invoices as the caller may see them, and writing their rows.
+import { INVOICE_STATUSES } from '#domain/billing/invoiceStates.js';
 import { LINE_FIELDS } from '#domain/billing/lines.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { found } from '#domain/problems.js';
 import { groupBy, pick } from '#domain/records.js';
-import { countsBy, pageOf, whereIn } from '../../db/rows.js';
+import { countsBy, countsUpTo, pageOf, whereIn } from '../../db/rows.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { markJobs } from '../billing/chargeableJobs.js';
 import { deleteFile, describeFiles } from '../files/fileStore.js';
@@ -25,7 +26,10 @@ export const filteredInvoices = (ctx, { status, providerId }) =>
     .$if(Boolean(status), (query) => query.where('invoices.status', 'in', status))
     .$if(Boolean(providerId), (query) => query.where('invoices.providerId', '=', providerId));
 
-export const countInvoices = (ctx) => countsBy(visibleInvoices(ctx), 'status');
+export const countInvoices = (ctx, { atMost }) =>
+  atMost
+    ? countsUpTo(ctx.db, visibleInvoices(ctx), 'status', INVOICE_STATUSES, atMost)
+    : countsBy(visibleInvoices(ctx), 'status');
 
 export const findInvoice = async (ctx, id) =>
   found(await filteredInvoices(ctx, {}).where('invoices.id', '=', id).executeTakeFirst());

@@ -239,6 +239,7 @@ describe('review', () => {
       ],
     });
     expect(await admin.get('/invoices/counts')).toEqual({ approved: 1, draft: 1 });
+    expect(await admin.get('/invoices/counts?atMost=1')).toEqual({ approved: 1, draft: 1 });
     const { body } = await admin.attempt.post('/invoices/review', { ids, action: 'reject' });
     expect(body.fields).toEqual({ reason: 'Reason is required' });
   });

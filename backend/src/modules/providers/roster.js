@@ -1,6 +1,7 @@
 // An agency's providers, kept in memory so that Match reads few rows. Each write that changes a
 // provider stamps them with the agency's next revision; any node then reloads just those.
 import { LRUCache } from 'lru-cache';
+import { indexBy } from '#domain/records.js';
 import { addHours } from '#domain/time/instants.js';
 import { inChunks, whereIn } from '../../db/rows.js';
 import { lockPerson } from '../../runtime/createRuntime.js';
@@ -63,6 +64,22 @@ const cacheOf = ({ caches }) => {
   return caches.get('roster');
 };
 
+const withChanged = (known, changed) => {
+  const unplaced = indexBy(changed, 'id');
+  let renamed = false;
+  const providers = known.map((provider) => {
+    const fresh = unplaced.get(provider.id);
+    if (!fresh) return provider;
+    unplaced.delete(provider.id);
+    renamed ||= fresh.name !== provider.name;
+    return fresh;
+  });
+  // Most changes are bookings, which leave the order as it was.
+  return renamed || unplaced.size
+    ? [...providers, ...unplaced.values()].sort(inRosterOrder)
+    : providers;
+};
+
 const currentRoster = async (ctx) => {
   const { id, rosterRevision: revision } = ctx.agency;
   const cache = cacheOf(ctx);
@@ -75,11 +92,7 @@ const currentRoster = async (ctx) => {
 
   const rows = await providerRows(ctx).where('rosterRevision', '>', known.revision).execute();
   const changed = await withMatchFacts(ctx, rows, { start: known.since });
-  const changedIds = new Set(rows.map((row) => row.id));
-  const providers = [
-    ...known.providers.filter((provider) => !changedIds.has(provider.id)),
-    ...changed,
-  ].sort(inRosterOrder);
+  const providers = withChanged(known.providers, changed);
   const roster = { revision, providers, since: known.since };
   if (!ctx.rosterUncommitted && revision > (cache.peek(id)?.revision ?? -1)) cache.set(id, roster);
   return roster;

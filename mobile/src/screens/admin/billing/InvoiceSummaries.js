@@ -1,5 +1,7 @@
 // Invoices as the Dashboard and a provider's profile show them.
 import { useNavigation } from '@react-navigation/native';
+import { COUNT_CAP } from '#domain/fields.js';
+import { cappedCount } from '#domain/words.js';
 import InvoiceRow from '../../../components/billing/InvoiceRow';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
@@ -17,7 +19,7 @@ export const SubmittedInvoicesTile = () => {
       emoji="🧾"
       tone="warning"
       label="Submitted invoices"
-      count={counts && (counts.submitted ?? 0)}
+      count={counts && cappedCount(counts.submitted ?? 0, COUNT_CAP)}
       onPress={() => navigation.navigate('Invoices', { status: 'submitted' })}
     />
   );

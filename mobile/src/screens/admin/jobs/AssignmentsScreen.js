@@ -1,7 +1,9 @@
 // The assignments board: jobs by status and date. Its filters are its route's parameters.
 import { useState } from 'react';
 import { STATUSES } from '#domain/assignments/states.js';
+import { COUNT_CAP } from '#domain/fields.js';
 import { pick } from '#domain/records.js';
+import { cappedCount } from '#domain/words.js';
 import JobCard from '../../../components/cards/JobCard';
 import Button from '../../../components/common/Button';
 import EmptyState from '../../../components/common/EmptyState';
@@ -21,13 +23,19 @@ import BoardFilters, { daysOf, periodOf } from './BoardFilters';
 
 const NARROWINGS = { providerId: 'One provider', clientId: 'One client', seriesId: 'One series' };
 
-const statusTabs = (byStatus) => [
+const statusTabs = (byStatus, atMost) => [
   {
     value: 'all',
     label: 'All',
-    count: byStatus && Object.values(byStatus).reduce((sum, count) => sum + count),
+    count: cappedCount(
+      byStatus && Object.values(byStatus).reduce((sum, count) => sum + count),
+      atMost,
+    ),
   },
-  ...optionsOf(STATUSES).map((tab) => ({ ...tab, count: byStatus?.[tab.value] })),
+  ...optionsOf(STATUSES).map((tab) => ({
+    ...tab,
+    count: cappedCount(byStatus?.[tab.value], atMost),
+  })),
 ];
 
 const AssignmentsScreen = ({ navigation, route: { params = {} } }) => {
@@ -38,7 +46,9 @@ const AssignmentsScreen = ({ navigation, route: { params = {} } }) => {
   const scope = { ...daysOf(params, useToday()), ...pick(params, Object.keys(NARROWINGS)), search };
   const filters = { ...scope, status: params.status };
   const jobs = useAssignments(filters);
-  const counts = useAssignmentCounts(scope).data;
+  // Days with no first one reach back through the whole history.
+  const atMost = scope.from || scope.when === 'upcoming' ? undefined : COUNT_CAP;
+  const counts = useAssignmentCounts({ ...scope, atMost }).data;
   const create = () => navigation.navigate('AssignmentEditor', pick(params, ['clientId']));
 
   const header = (
@@ -62,7 +72,7 @@ const AssignmentsScreen = ({ navigation, route: { params = {} } }) => {
       </BoardFilters>
       <FilterTabs
         label="Status"
-        tabs={statusTabs(counts?.byStatus)}
+        tabs={statusTabs(counts?.byStatus, atMost)}
         value={params.status ?? 'all'}
         onChange={(status) =>
           navigation.setParams({ status: status === 'all' ? undefined : status })

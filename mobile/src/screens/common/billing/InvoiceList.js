@@ -1,5 +1,7 @@
 // Invoices under status tabs, with the chosen one beside them where there is room.
 import { useNavigation } from '@react-navigation/native';
+import { COUNT_CAP } from '#domain/fields.js';
+import { cappedCount } from '#domain/words.js';
 import PagedList from '../../../components/common/PagedList';
 import Row from '../../../components/common/Row';
 import SplitView from '../../../components/common/SplitView';
@@ -18,7 +20,7 @@ const InvoiceList = ({ statuses, filters, onStatus, above, tools, renderRow, ...
   const tabs = statuses.map((value) => ({
     value,
     label: value ? labelOf(value) : 'All',
-    count: filters.providerId ? undefined : counts?.[value],
+    count: filters.providerId ? undefined : cappedCount(counts?.[value], COUNT_CAP),
   }));
   return (
     <SplitView
