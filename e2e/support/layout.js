@@ -53,11 +53,13 @@ export const visitUnder = (conditions, visit, stop, look) => {
   });
 };
 
-/** For `page.evaluate`: text or controls that spill, are cut off or are squeezed, a line each. */
+/** For `page.evaluate`: text or controls that spill, are cut off or squeezed, or show a raw value, a line each. */
 export const layoutFaults = () => {
   const SLACK = 1.5;
   const LEAST_SCROLL_HEIGHT = 120;
   const ORDINARY_WORD = /(?<![\w@./:-])[A-Za-z]{2,10}(?![\w@./:-])/g;
+  const RAW =
+    /[\da-f]{8}(-[\da-f]{4}){3}|\b(undefined|null|NaN|[a-z]+_[a-z]+)\b(?![\w.-])|\[object |\d-\d\dT\d\d:/;
   const top = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const faults = new Set();
   const report = (fault, element) =>
@@ -95,6 +97,8 @@ export const layoutFaults = () => {
     if (!element.checkVisibility({ visibilityProperty: true, opacityProperty: true })) continue;
     const texts = [...element.childNodes].filter(({ data }) => data?.trim());
     const style = getComputedStyle(element);
+    if (texts.some(({ data }) => !data.startsWith('http') && RAW.test(data)))
+      report('shows a raw value', element);
     if (texts.length || element.matches('button, input, textarea')) checkBounds(element);
     if (style.textOverflow !== 'ellipsis') texts.forEach((text) => checkWords(element, text));
     if (

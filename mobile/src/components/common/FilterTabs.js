@@ -1,10 +1,10 @@
 // Tabs over a list, from `{value, label, count?}`. Those that do not fit scroll sideways on a phone,
 // and wrap where there is likely a mouse.
 import { useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { roomFor } from '../../utils/textSize';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import theme from '../../utils/theme';
 import { useWide } from '../../utils/useWide';
+import Emoji from './Emoji';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -15,6 +15,9 @@ const FilterTabs = ({ label, tabs, value, onChange }) => {
   const wide = useWide();
   const bar = useRef();
   const [places, setPlaces] = useState({});
+  const [view, setView] = useState({ width: 0, contentWidth: 0, x: 0 });
+  const measured = (sizes) => setView((known) => ({ ...known, ...sizes }));
+  const hasMore = view.width > 0 && view.x + view.width < view.contentWidth - theme.space.sm;
   // A link can arrive on a tab that lies past the edge.
   const chosenAt = places[value];
   useEffect(() => {
@@ -22,37 +25,49 @@ const FilterTabs = ({ label, tabs, value, onChange }) => {
   }, [chosenAt]);
 
   return (
-    <ScrollView
-      ref={bar}
-      horizontal
-      persistentScrollbar
-      role="tablist"
-      aria-label={label}
-      style={styles.bar}
-      contentContainerStyle={[styles.tabs, wide && styles.wrapping]}
-    >
-      {tabs.map((tab) => {
-        const selected = tab.value === value;
-        return (
-          <Touchable
-            key={tab.value}
-            role="tab"
-            aria-selected={selected}
-            onPress={() => onChange(tab.value)}
-            onLayout={({
-              nativeEvent: {
-                layout: { x },
-              },
-            }) => setPlaces((known) => ({ ...known, [tab.value]: x }))}
-            style={[styles.tab, wide && styles.modest, selected && styles.selected]}
-          >
-            <Text variant="label" tone={selected ? 'info' : undefined} muted>
-              {tab.count == null ? tab.label : `${tab.label} (${tab.count})`}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </ScrollView>
+    <View>
+      <ScrollView
+        ref={bar}
+        horizontal
+        scrollEventThrottle={100}
+        onLayout={({ nativeEvent }) => measured({ width: nativeEvent.layout.width })}
+        onContentSizeChange={(contentWidth) => measured({ contentWidth })}
+        onScroll={({ nativeEvent }) => measured({ x: nativeEvent.contentOffset.x })}
+        role="tablist"
+        aria-label={label}
+        style={styles.bar}
+        contentContainerStyle={[styles.tabs, wide && styles.wrapping]}
+      >
+        {tabs.map((tab) => {
+          const selected = tab.value === value;
+          return (
+            <Touchable
+              key={tab.value}
+              role="tab"
+              aria-selected={selected}
+              onPress={() => onChange(tab.value)}
+              onLayout={({
+                nativeEvent: {
+                  layout: { x },
+                },
+              }) => setPlaces((known) => ({ ...known, [tab.value]: x }))}
+              style={[styles.tab, wide && styles.modest, selected && styles.selected]}
+            >
+              <Text variant="label" tone={selected ? 'info' : undefined} muted>
+                {tab.count == null ? tab.label : `${tab.label} (${tab.count})`}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </ScrollView>
+      {hasMore && (
+        <View style={styles.more}>
+          <Emoji size={24} color={theme.colors.muted}>
+            ›
+          </Emoji>
+        </View>
+      )}
+    </View>
   );
 };
 
@@ -74,7 +89,17 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
-  modest: { maxWidth: roomFor(180) },
+  modest: { flexGrow: 0, minWidth: 72 },
+  more: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 1,
+    justifyContent: 'center',
+    paddingHorizontal: theme.space.xs,
+    backgroundColor: theme.colors.page,
+    pointerEvents: 'none',
+  },
   selected: { borderBottomColor: theme.tones.info.solid },
 });
 

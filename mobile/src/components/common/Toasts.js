@@ -39,7 +39,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  toast: { width: '100%', maxWidth: theme.width.dialog, ...theme.shadow },
+  toast: {
+    minHeight: theme.size.input,
+    alignContent: 'center',
+    width: '100%',
+    maxWidth: theme.width.dialog,
+    ...theme.shadow,
+  },
 });
 
 export default Toasts;
