@@ -7,9 +7,7 @@ import EmptyState from '../../../components/common/EmptyState';
 import FilterTabs from '../../../components/common/FilterTabs';
 import ListRow from '../../../components/common/ListRow';
 import PagedList from '../../../components/common/PagedList';
-import Row from '../../../components/common/Row';
 import SplitView from '../../../components/common/SplitView';
-import Stack from '../../../components/common/Stack';
 import SearchBox from '../../../components/forms/SearchBox';
 import { useClients, useListEntries } from '../../../hooks/useClients';
 import { useSelection } from '../../../hooks/useSelection';
@@ -109,12 +107,9 @@ const ClientsScreen = () => {
   const [adding, setAdding] = useState(false);
   const { List, addLabel } = VIEWS[tab];
   const header = (
-    <Row>
-      <Stack grow>
-        <SearchBox label={`Search ${tab}`} initial={search} onSearch={setSearch} />
-      </Stack>
+    <SearchBox label={`Search ${tab}`} initial={search} onSearch={setSearch}>
       <Button label={addLabel} onPress={() => setAdding(true)} />
-    </Row>
+    </SearchBox>
   );
   return (
     <>

@@ -1,36 +1,24 @@
 // The agencies that the person belongs to, with a way to switch or to join another.
 import { useState } from 'react';
-import { redeemSchema } from '#domain/accounts/schemas.js';
 import { countOf } from '#domain/words.js';
 import ActionRow from '../../../components/common/ActionRow';
 import Button from '../../../components/common/Button';
 import Card from '../../../components/common/Card';
 import Loaded from '../../../components/common/Loaded';
 import Pill from '../../../components/common/Pill';
-import Field from '../../../components/forms/Field';
 import FormDialog from '../../../components/forms/FormDialog';
-import { useJoinAgency } from '../../../hooks/useAccount';
 import { useOwnAgencies } from '../../../hooks/useAgency';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { labelOf } from '../../../utils/options';
+import { InviteCodeField, useJoinForm } from './joining';
 import SwitchButton from './SwitchButton';
 
 const JoinDialog = ({ onClose }) => {
-  const form = useSchemaForm({
-    schema: redeemSchema,
-    defaultValues: { code: '' },
-    write: useJoinAgency(),
-  });
+  const form = useJoinForm();
   return (
     <FormDialog {...{ form, onClose }} title="Join another agency" submitLabel="Join agency">
-      <Field
+      <InviteCodeField
         form={form}
-        name="code"
-        label="Invite code"
-        required
-        kind="code"
         hint="Each agency has its own profile of you, and sees nothing of the others."
-        onSubmit={form.submit}
       />
     </FormDialog>
   );
