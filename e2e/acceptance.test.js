@@ -1,4 +1,4 @@
-import { FIXED_CODE } from '../backend/testing/apiClient.js';
+import { FIXED_CODE } from '../backend/src/demo/apiClient.js';
 import {
   addCredential,
   at,

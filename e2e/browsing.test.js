@@ -1,5 +1,5 @@
 // What a browser adds: the keyboard, Back, reload and links.
-import { FIXED_CODE } from '../backend/testing/apiClient.js';
+import { FIXED_CODE } from '../backend/src/demo/apiClient.js';
 import { HOSPITAL, newAgency, newJob, newProvider } from '../backend/testing/people.js';
 import { serverForTests } from '../backend/testing/testServer.js';
 import { browserForTests, DESKTOP } from './support/browser.js';

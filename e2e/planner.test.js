@@ -1,5 +1,5 @@
 import { fillDemo } from '../backend/src/demo/fillDemo.js';
-import { apiClient } from '../backend/testing/apiClient.js';
+import { apiClient } from '../backend/src/demo/apiClient.js';
 import { assign, newAgency, newJob, newProvider } from '../backend/testing/people.js';
 import { serverForTests } from '../backend/testing/testServer.js';
 import { browserForTests, DESKTOP } from './support/browser.js';

@@ -1,5 +1,5 @@
 // The slips that people make: a double tap, a mistyped code, a name that is nearly right.
-import { FIXED_CODE } from '../backend/testing/apiClient.js';
+import { FIXED_CODE } from '../backend/src/demo/apiClient.js';
 import {
   assign,
   at,

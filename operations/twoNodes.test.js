@@ -1,4 +1,4 @@
-import { apiClient } from '../backend/testing/apiClient.js';
+import { apiClient } from '../backend/src/demo/apiClient.js';
 import { accept, newCast } from '../backend/testing/jobs.js';
 import { newJob, offer } from '../backend/testing/people.js';
 import { eventually } from '../backend/testing/sockets.js';

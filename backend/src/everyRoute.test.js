@@ -1,5 +1,5 @@
 // Makes the demo, then walks every route of every feature with the ids of its records.
-import { apiClient } from '../testing/apiClient.js';
+import { apiClient } from './demo/apiClient.js';
 import { callRoute, fieldsNaming, recordsOf } from '../testing/everyRoute.js';
 import { everyRow } from '../testing/everyRow.js';
 import { newAgency, newProvider, signIn } from '../testing/people.js';

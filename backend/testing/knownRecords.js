@@ -1,6 +1,6 @@
 // The sample agency's records, for generated requests to name.
 import { indexBy, pick } from '#domain/records.js';
-import { apiClient, FIXED_CODE } from './apiClient.js';
+import { apiClient, FIXED_CODE } from '../src/demo/apiClient.js';
 import { HOSPITAL, ZONE } from './people.js';
 
 // The part of a path that comes before a parameter is its table's name, but for these.

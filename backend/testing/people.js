@@ -1,7 +1,7 @@
 // Sets up agencies, people and jobs through the API. `server` is `{url, fetch?}`.
 import { randomUUID } from 'node:crypto';
 import { localInstant } from '#domain/time/calendar.js';
-import { apiClient, FIXED_CODE } from './apiClient.js';
+import { apiClient, FIXED_CODE } from '../src/demo/apiClient.js';
 
 export const ZONE = 'America/New_York';
 export const HOSPITAL = '900 Caton Avenue, Baltimore, MD 21229';

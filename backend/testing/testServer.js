@@ -4,7 +4,7 @@ import { readSettings } from '../src/config/settings.js';
 import { runSweeps } from '../src/jobs/sweeps.js';
 import { openRuntime } from '../src/runtime/openRuntime.js';
 import { startServer } from '../src/startServer.js';
-import { FIXED_CODE } from './apiClient.js';
+import { FIXED_CODE } from '../src/demo/apiClient.js';
 import { createTestDatabase } from './testDatabase.js';
 
 /** Monday 11 January 2027, 08:00 in New York. */

@@ -1,6 +1,6 @@
 // The demo agency with the people and records that the tour names, and the way to a stop.
 import { fillDemo } from '../../backend/src/demo/fillDemo.js';
-import { apiClient } from '../../backend/testing/apiClient.js';
+import { apiClient } from '../../backend/src/demo/apiClient.js';
 import { newAgency, newProvider, signIn } from '../../backend/testing/people.js';
 import { csv, jobTable } from '../../backend/testing/spreadsheets.js';
 import { pick } from '../../domain/records.js';

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import { FIXED_CODE } from '../../backend/testing/apiClient.js';
+import { FIXED_CODE } from '../../backend/src/demo/apiClient.js';
 
 const BIN = fileURLToPath(new URL('../../backend/bin/interpreter-scheduling.js', import.meta.url));
 

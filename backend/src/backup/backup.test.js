@@ -2,7 +2,7 @@
 import { mkdtemp, readdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { apiClient } from '../../testing/apiClient.js';
+import { apiClient } from '../demo/apiClient.js';
 import { asUpload, samplePdf } from '../../testing/documents.js';
 import { everyRow } from '../../testing/everyRow.js';
 import { addCredential, newAgency, newJob, newProvider } from '../../testing/people.js';

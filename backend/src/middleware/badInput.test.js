@@ -1,7 +1,7 @@
 // Every route and socket event gets input generated from its own schema. LONG=1 sends far more, and
 // SEED=n sends other input.
 import { groupBy } from '#domain/records.js';
-import { apiClient } from '../../testing/apiClient.js';
+import { apiClient } from '../demo/apiClient.js';
 import { samplePdf } from '../../testing/documents.js';
 import { generatedInputs } from '../../testing/generatedInput.js';
 import { aboutRow, addMissingRecords, knownRecords, pathFor } from '../../testing/knownRecords.js';

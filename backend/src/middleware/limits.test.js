@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
-import { apiClient } from '../../testing/apiClient.js';
+import { apiClient } from '../demo/apiClient.js';
 import { threadOf } from '../../testing/billing.js';
 import { asUpload } from '../../testing/documents.js';
 import { newCast, reload } from '../../testing/jobs.js';

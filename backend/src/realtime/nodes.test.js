@@ -1,7 +1,7 @@
 // Two servers on one PostgreSQL database. operations/ kills them; this checks their ordinary life.
 import { sql } from 'kysely';
 import { ATTEMPT_LIMITS } from '#domain/accounts/policy.js';
-import { apiClient } from '../../testing/apiClient.js';
+import { apiClient } from '../demo/apiClient.js';
 import { threadOf } from '../../testing/billing.js';
 import { accept, listOfJob, newCast } from '../../testing/jobs.js';
 import { newEmail, newJob, newProvider, offer, verifiedCredential } from '../../testing/people.js';

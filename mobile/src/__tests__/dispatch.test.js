@@ -1,5 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
-import { FIXED_CODE } from '../../../backend/testing/apiClient.js';
+import { FIXED_CODE } from '../../../backend/src/demo/apiClient.js';
 import {
   addCredential,
   at,

@@ -14,8 +14,8 @@ import {
   workedTimesSchema,
 } from '#domain/assignments/schemas.js';
 import { countQuery, pageQuery } from '#domain/fields.js';
+import { geocode } from '../../gateways/geocoder/geocode.js';
 import { ADMINS, MEMBERS, PROVIDERS } from '../../middleware/authenticate.js';
-import { geocode } from '../providers/providerService.js';
 import {
   countAssignments,
   listAssignments,

@@ -9,8 +9,8 @@ import { distanceKm } from '#domain/geo/distance.js';
 import { resolveLanguagePair } from '#domain/languages/languages.js';
 import { pick } from '#domain/records.js';
 import { insertAll, newId } from '../../db/rows.js';
-import { clientsNamed, rememberConsumers } from './clientQueries.js';
-import { geocode } from '../providers/providerService.js';
+import { geocode } from '../../gateways/geocoder/geocode.js';
+import { clientsNamed, rememberConsumers } from '../clients/clientQueries.js';
 import { assignmentRows, changeAssignment, findAssignment, historyRow } from './assignmentStore.js';
 
 const DEFAULTS = {

@@ -20,7 +20,7 @@ import { parseFields } from '#domain/fields.js';
 import { describeClash, findClash } from '#domain/matching/eligibility.js';
 import { differences, groupBy, pick } from '#domain/records.js';
 import { rangeOf } from '#domain/time/instants.js';
-import { clientsNamed, forgetUnusedConsumer, rememberConsumers } from './clientQueries.js';
+import { clientsNamed, forgetUnusedConsumer, rememberConsumers } from '../clients/clientQueries.js';
 import { recheckJobs } from '../matching/recheckService.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { reissueOffers, tellProviders } from '../offers/offerService.js';

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
-import { apiClient, FIXED_CODE } from '../../../testing/apiClient.js';
+import { apiClient, FIXED_CODE } from '../../demo/apiClient.js';
 import { newEmail, signIn } from '../../../testing/people.js';
 import { serverForTests, startTestServer } from '../../../testing/testServer.js';
 

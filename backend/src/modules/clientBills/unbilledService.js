@@ -8,7 +8,7 @@ import { totalOf } from '#domain/money/amounts.js';
 import { groupBy } from '#domain/records.js';
 import { spanOfDays } from '#domain/time/calendar.js';
 import { whereIn } from '../../db/rows.js';
-import { clientNamed } from '../assignments/clientQueries.js';
+import { clientNamed } from '../clients/clientQueries.js';
 import { startingWithin } from '../assignments/jobSpans.js';
 import { PRICED_COLUMNS, unbilledJobs } from '../billing/chargeableJobs.js';
 

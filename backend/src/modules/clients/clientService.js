@@ -5,12 +5,7 @@ import { found } from '#domain/problems.js';
 import { differences, groupBy, pick } from '#domain/records.js';
 import { contains, pageOf, whereIn } from '../../db/rows.js';
 import { renameClientOnJobs } from '../assignments/assignmentStore.js';
-import {
-  clientNamed,
-  clientRows,
-  clientsNamed,
-  nameColumns,
-} from '../assignments/clientQueries.js';
+import { clientNamed, clientRows, clientsNamed, nameColumns } from './clientQueries.js';
 import { recheckJobs } from '../matching/recheckService.js';
 
 const CLIENT_FIELDS = ['id', 'name', 'billRate', 'payRate', 'requiredCredentials'];

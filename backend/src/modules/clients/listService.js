@@ -2,7 +2,7 @@
 import { searchKey } from '#domain/fields.js';
 import { found } from '#domain/problems.js';
 import { contains, newId, pageOf } from '../../db/rows.js';
-import { forgetUnusedConsumer, rememberConsumers } from '../assignments/clientQueries.js';
+import { forgetUnusedConsumer, rememberConsumers } from './clientQueries.js';
 import { recheckJobs } from '../matching/recheckService.js';
 import { findProvider } from '../providers/providerService.js';
 import { findClient } from './clientService.js';

@@ -1,5 +1,5 @@
 import ical from 'node-ical';
-import { apiClient } from '../../../testing/apiClient.js';
+import { apiClient } from '../../demo/apiClient.js';
 import * as people from '../../../testing/people.js';
 import { serverForTests } from '../../../testing/testServer.js';
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { MAX_DOCUMENT_BYTES } from '#domain/files/documents.js';
-import { apiClient } from '../../../testing/apiClient.js';
+import { apiClient } from '../../demo/apiClient.js';
 import { asUpload, samplePdf, samplePhoto } from '../../../testing/documents.js';
 import { addCredential, newAgency, newProviders } from '../../../testing/people.js';
 import { serverForTests } from '../../../testing/testServer.js';

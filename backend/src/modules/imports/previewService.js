@@ -2,7 +2,7 @@
 import { sheetProblem } from '#domain/spreadsheets/problems.js';
 import { countOf } from '#domain/words.js';
 import { inTurns } from '../../runtime/pacing.js';
-import { clientRows } from '../assignments/clientQueries.js';
+import { clientRows } from '../clients/clientQueries.js';
 import { IMPORT_KINDS } from './importKinds.js';
 import { BATCH_ROWS, reportProgress } from './progress.js';
 import { readFile } from './readFile.js';

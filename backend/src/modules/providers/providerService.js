@@ -1,8 +1,8 @@
-import { dispatchProblem } from '#domain/assignments/problems.js';
 import { searchKey } from '#domain/fields.js';
 import { resolveLanguages } from '#domain/languages/languages.js';
 import { found } from '#domain/problems.js';
 import { pick } from '#domain/records.js';
+import { geocode } from '../../gateways/geocoder/geocode.js';
 import { providerRows } from './providerQueries.js';
 import { allProviders, providerChanged } from './roster.js';
 
@@ -64,14 +64,6 @@ export const filterProviders = async (
         provider.credentials.some(({ status }) => status === credentialStatus)) &&
       (active === undefined || provider.active === active),
   );
-};
-
-/** Throws the spec's message, on `field`, for an address that cannot be placed. */
-export const geocode = async ({ gateways, agency }, address, field = 'address') => {
-  const place = await gateways.geocoder.locate(address, agency);
-  if (!place)
-    throw dispatchProblem('address_must_geocode', { fields: { [field]: 'address must geocode' } });
-  return place;
 };
 
 /** Undefined when the home base is left alone, and null when it is cleared. */

@@ -1,1 +1,0 @@
-export { apiClient, FIXED_CODE } from '../src/demo/apiClient.js';
