@@ -62,6 +62,7 @@ export const fieldsNaming = ({ ids, job }, { agency, today }) => ({
 const ownFields = ({ ids, job }) => ({
   rescue: { moves: [{ assignmentId: job.id, providerId: ids.providers, version: job.version }] },
   'accept-series': { dates: [{ id: job.id, version: job.version }] },
+  'acknowledge-series': { dates: [{ id: job.id, version: job.version }] },
   'copy-day': { from: 1 },
 });
 

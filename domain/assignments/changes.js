@@ -1,4 +1,5 @@
 // What an edit means for offers and for the holder.
+import { dispatchProblem } from './problems.js';
 
 /** Time, place and pay: what a provider agreed to. A change raises `version`. */
 const TERMS = ['start', 'end', 'mode', 'address', 'lat', 'lng', 'dueOn', 'payRate'];
@@ -11,6 +12,11 @@ const touches = (names) => (changes) => names.some((name) => name in changes);
 export const changesTerms = touches(TERMS);
 export const changesTime = touches(['start', 'end']);
 export const needsAcknowledging = touches([...TERMS, ...WORK]);
+
+export const refuseStaleCopy = (job, { version, editCount = job.editCount }) => {
+  if (version !== job.version || editCount !== job.editCount)
+    throw dispatchProblem('stale_assignment');
+};
 
 /** Clears what only matters while the work is still to be done. */
 export const NO_WARNINGS = {

@@ -119,11 +119,14 @@ const scopeFields = {
   wholeTeam: flag('Whole team').default(false),
 };
 
-export const assignmentEditSchema = withPinCheck(
-  assignmentFields.partial().extend({ version, editCount: version.optional(), ...scopeFields }),
-);
-
 export const versionSchema = z.object({ version });
+
+/** Names the copy of a job that someone has read. `editCount` also rises with edits that keep `version`. */
+export const copySchema = versionSchema.extend({ editCount: version.optional() });
+
+export const assignmentEditSchema = withPinCheck(
+  assignmentFields.partial().extend({ ...copySchema.shape, ...scopeFields }),
+);
 
 export const offersSchema = z.object({
   providerIds: listOf('Providers', recordId('Provider'), {
@@ -173,6 +176,10 @@ export const autoOfferSchema = z.object({
   waitMinutes: wholeNumber('Wait', 1, 24 * 60).default(30),
 });
 
-export const seriesAcceptSchema = z.object({
-  dates: listOf('Dates', z.object({ id: recordId(), version }), { min: 1, max: MAX_SERIES_DATES }),
-});
+const forEachDate = (schema) =>
+  z.object({
+    dates: listOf('Dates', schema.extend({ id: recordId() }), { min: 1, max: MAX_SERIES_DATES }),
+  });
+
+export const seriesAcceptSchema = forEachDate(versionSchema);
+export const seriesAcknowledgeSchema = forEachDate(copySchema);

@@ -55,6 +55,7 @@ const HOLDER = [
   'duringTimeOff',
   'awaitingAcknowledgement',
   'correctionRequest',
+  'editCount',
 ];
 
 const ADMIN = [
@@ -67,7 +68,6 @@ const ADMIN = [
   'autoOffer',
   'cancelledBy',
   'cancelReason',
-  'editCount',
   'createdAt',
 ];
 

@@ -7,10 +7,10 @@ import {
   bookingSchema,
   cancelSchema,
   checkOutSchema,
+  copySchema,
   seatSchema,
-  seriesAcceptSchema,
+  seriesAcknowledgeSchema,
   timeCorrectionSchema,
-  versionSchema,
   workedTimesSchema,
 } from '#domain/assignments/schemas.js';
 import { countQuery, pageQuery } from '#domain/fields.js';
@@ -149,13 +149,13 @@ export const routes = [
     reasonSchema,
   ),
   jobAction('return', PROVIDERS, 'Give an accepted job back', returnAssignment, reasonSchema),
-  jobAction('acknowledge', PROVIDERS, 'Acknowledge a change', acknowledge, versionSchema),
+  jobAction('acknowledge', PROVIDERS, 'Acknowledge a change', acknowledge, copySchema),
   jobAction(
     'acknowledge-series',
     PROVIDERS,
     'Acknowledge changes to several dates, all or none',
     acknowledgeSeries,
-    seriesAcceptSchema,
+    seriesAcknowledgeSchema,
   ),
   jobAction('check-in', PROVIDERS, 'Record the start of work', checkIn),
   jobAction('check-out', PROVIDERS, 'Record the end of work', checkOut, checkOutSchema),

@@ -1,3 +1,4 @@
+import { threadOf } from '../../../testing/billing.js';
 import {
   act,
   attempt,
@@ -32,6 +33,18 @@ describe('editing a booked job', () => {
     expect(await attentionKinds(admin)).toEqual(['unacknowledged']);
     expect((await attempt(holder, 'acknowledge', job, job)).code).toBe('stale_assignment');
     await act(holder, 'acknowledge', job, { version });
+    expect(await attentionKinds(admin)).toEqual([]);
+  });
+
+  test('a change that keeps the version cannot be acknowledged unseen', async () => {
+    await edit(admin, job, { joinLink: 'https://example.org/first' });
+    const seen = await reload(holder, job);
+    await edit(admin, job, { joinLink: 'https://example.org/second' });
+    expect((await attempt(holder, 'acknowledge', job, seen)).code).toBe('stale_assignment');
+    expect((await attempt(holder, 'acknowledge-series', job, { dates: [seen] })).code).toBe(
+      'stale_assignment',
+    );
+    await act(holder, 'acknowledge', job, await reload(holder, job));
     expect(await attentionKinds(admin)).toEqual([]);
   });
 
@@ -141,6 +154,16 @@ describe('working', () => {
     });
     expect(await attentionKinds(admin)).toEqual([]);
     expect(pushKinds(holder)).toEqual(['assigned', 'correction-declined', 'times-set']);
+  });
+
+  test('the reason for declining a correction reaches the provider in chat', async () => {
+    server.clock.set(at('01-13 12:00'));
+    await act(holder, 'request-correction', job, TIMES);
+    await act(admin, 'decline-correction', job, { reason: 'The ward signed 11:00' });
+    const { items } = await holder.get(`/threads/${(await threadOf(holder)).id}/messages`);
+    expect(items).toMatchObject([
+      { body: 'Time correction declined: The ward signed 11:00', assignmentId: job.id },
+    ]);
   });
 
   test('work already done is recorded, with its history', async () => {

@@ -4,6 +4,7 @@ import {
   changesTime,
   needsAcknowledging,
   NO_HOLD_FLAGS,
+  refuseStaleCopy,
 } from '#domain/assignments/changes.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { assignmentFields, withJobTimeChecks } from '#domain/assignments/schemas.js';
@@ -122,8 +123,7 @@ export const editAssignment = async (
 ) => {
   const job = await findAssignment(ctx, id);
   if (!isEditable(job)) throw wrongStatus(job, 'edited');
-  if (version !== job.version || (editCount ?? job.editCount) !== job.editCount)
-    throw dispatchProblem('stale_assignment');
+  refuseStaleCopy(job, { version, editCount });
   parseFields(timesSchema, { ...job, ...fields });
 
   const changes = { ...differences(job, fields), ...place };

@@ -1,12 +1,18 @@
 // What happens once a provider holds a job: returning it, working it, and correcting its times.
 import { canCheckIn, refuseFutureWork, returnSchemaFor } from '#domain/assignments/holding.js';
-import { NO_HOLD_FLAGS, NO_HOLDER, NO_WARNINGS } from '#domain/assignments/changes.js';
+import {
+  NO_HOLD_FLAGS,
+  NO_HOLDER,
+  NO_WARNINGS,
+  refuseStaleCopy,
+} from '#domain/assignments/changes.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { isHeldBy, statusAfter } from '#domain/assignments/states.js';
 import { parseFields } from '#domain/fields.js';
 import { wholeMinute } from '#domain/time/instants.js';
 import { newId } from '../../db/rows.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
+import { writeAboutJob } from '../chat/messageService.js';
 import { notifyAboutJobs } from '../notifications/notificationService.js';
 import { releaseAcceptedOffer } from '../offers/offerStore.js';
 import { changeAssignment, findAssignment } from './assignmentStore.js';
@@ -37,9 +43,9 @@ export const returnAssignment = async (ctx, id, input) => {
   await notifyAboutJobs(ctx, await activeAdminIds(ctx), 'returned', [job]);
 };
 
-export const acknowledge = async (ctx, id, { version }) => {
+export const acknowledge = async (ctx, id, copy) => {
   const job = await findHeld(ctx, id);
-  if (version !== job.version) throw dispatchProblem('stale_assignment');
+  refuseStaleCopy(job, copy);
   if (job.awaitingAcknowledgement)
     await changeAssignment(
       ctx,
@@ -104,6 +110,7 @@ export const declineCorrection = async (ctx, id, { reason = null }) => {
     { action: 'correction-declined', details: { reason } },
   );
   await notifyAboutJobs(ctx, [job.providerId], 'correction-declined', [job]);
+  if (reason) await writeAboutJob(ctx, job, `Time correction declined: ${reason}`);
 };
 
 export const setWorkedTimes = async (ctx, id, times) => {

@@ -7,7 +7,7 @@ import { adminsRoom } from '../../runtime/createRuntime.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import { findAssignment } from '../assignments/assignmentStore.js';
 import { findOwnAssignment } from '../assignments/assignmentViews.js';
-import { findThread, tellUnread, threadRoom } from './threadService.js';
+import { findThread, tellUnread, threadOfProvider, threadRoom } from './threadService.js';
 
 const messageRows = ({ db }, threadId) =>
   db
@@ -113,4 +113,11 @@ export const sendMessage = async (ctx, { threadId, clientId, body, assignmentId 
   ctx.afterCommit(() => ctx.live.emit('emit', rooms, 'message:new', message));
   await pushFirstUnread(ctx, thread, message, await countAsUnread(ctx, thread));
   return message;
+};
+
+/** Writes to a job's holder in the calling admin's name, unless they can no longer read it. */
+export const writeAboutJob = async (ctx, job, body) => {
+  const thread = await threadOfProvider(ctx, job.providerId);
+  if (thread.providerActive)
+    await sendMessage(ctx, { threadId: thread.id, clientId: newId(), body, assignmentId: job.id });
 };

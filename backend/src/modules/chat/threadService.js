@@ -24,6 +24,9 @@ const threadRows = (ctx) =>
 export const findThread = async (ctx, id) =>
   found(await threadRows(ctx).where('threads.id', '=', id).executeTakeFirst());
 
+export const threadOfProvider = (ctx, providerId) =>
+  threadRows(ctx).where('threads.providerId', '=', providerId).executeTakeFirstOrThrow();
+
 const summaryRows = (ctx) =>
   threadRows(ctx)
     .leftJoin('threadReaders', (join) =>

@@ -24,6 +24,7 @@ const TurnDownDialog = (props) => (
   <JobReasonDialog
     action="decline-correction"
     title="Turn down the correction?"
+    message="A reason is sent to the provider in chat."
     submitLabel="Turn down"
     success="Correction turned down"
     {...props}

@@ -1,4 +1,5 @@
 // Asks the holder to confirm a change, for this date or for every changed date of its series.
+import { pick } from '#domain/records.js';
 import { formatSpan } from '#domain/time/format.js';
 import Button from '../../../components/common/Button';
 import Notice from '../../../components/common/Notice';
@@ -17,7 +18,7 @@ const AcknowledgeNotice = ({ job }) => {
       seriesId && seriesId === job.seriesId && id !== job.id && awaitingAcknowledgement,
   );
   const spans = others.map((other) => formatSpan(other, timeZone));
-  const dates = [job, ...others].map(({ id, version }) => ({ id, version }));
+  const dates = [job, ...others].map((date) => pick(date, ['id', 'version', 'editCount']));
 
   return (
     <Notice
@@ -25,12 +26,7 @@ const AcknowledgeNotice = ({ job }) => {
       title="Please check this job"
       message={others.length ? `${REQUEST} Also to check: ${spans.join('; ')}.` : REQUEST}
     >
-      <Button
-        small
-        label="Acknowledge"
-        write={one}
-        onPress={() => one.run({ version: job.version })}
-      />
+      <Button small label="Acknowledge" write={one} onPress={() => one.run(dates[0])} />
       {others.length > 0 && (
         <Button
           small
