@@ -6,6 +6,7 @@ import { distanceMeters, offsetFrom } from './distance.js';
 const OFF_ROUTE_METERS = 50;
 export const REROUTE_PAUSE_MS = 5000;
 const ARRIVED_METERS = 30;
+const COMPARED_WITHIN_MINUTES = 12 * 60;
 // Where a route passes itself, the pass nearer the last known one wins.
 const JUMP_PENALTY = 0.1;
 
@@ -71,10 +72,11 @@ export const hasStrayed = ({ metersOff }, position, askedFrom) =>
   metersOff > Math.max(OFF_ROUTE_METERS, position.accuracy ?? 0) &&
   distanceMeters(position, askedFrom) > OFF_ROUTE_METERS;
 
-/** The time of arrival, and how it stands against the job's start. */
+/** The time of arrival, and how it stands against the job's start if that is near. */
 export const arrivalOutlook = (secondsLeft, start, now) => {
   const arrival = addMinutes(now, secondsLeft / 60);
   const spare = Math.round(minutesBetween(arrival, start));
+  if (Math.abs(spare) > COMPARED_WITHIN_MINUTES) return { arrival, late: spare < 0, words: '' };
   const words = `${formatDuration(Math.abs(spare))} ${spare < 0 ? 'after' : 'before'} the start`;
   return { arrival, late: spare < 0, words: spare ? words : 'just at the start' };
 };

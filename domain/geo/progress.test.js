@@ -53,6 +53,8 @@ test('arrival is set against the start', () => {
   expect(outlook(600)).toMatchObject({ late: false, words: '20 min before the start' });
   expect(outlook(1810)).toMatchObject({ late: false, words: 'just at the start' });
   expect(outlook(2400)).toMatchObject({ late: true, words: '10 min after the start' });
+  const daysEarly = arrivalOutlook(600, '2027-01-18T14:00:00.000Z', '2027-01-13T13:30:00.000Z');
+  expect(daysEarly).toMatchObject({ late: false, words: '' });
 });
 
 test('directions and distances read as people say them', () => {

@@ -29,7 +29,8 @@ const Outlook = ({ job, route, progress }) => {
         {route.approximate && <Pill label="Approximate" tone="warning" />}
       </Row>
       <Text variant="strong" tone={late ? 'danger' : 'success'}>
-        ETA {formatTime(arrival, timeZone)}, {words}
+        ETA {formatTime(arrival, timeZone)}
+        {words && `, ${words}`}
       </Text>
       <Text variant="small" muted>
         The job starts {formatInstant(job.start, timeZone)}
