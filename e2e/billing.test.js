@@ -192,3 +192,21 @@ test('a client is billed on its terms without a doubtful job, previewed as text,
   await desk.tab('Unbilled');
   await desk.sees('USD 1,050.00');
 });
+
+test("a finished job's rate is corrected, and the provider sees the new pay", async () => {
+  const job = await onDay(5, { payRate: 40 });
+  const phone = await open(provider, { path: `schedule/job/${job.id}` });
+  await phone.sees('USD 40.00 for 1 h');
+  const desk = await open(admin, { viewport: DESKTOP, path: `assignments/job/${job.id}` });
+  await desk.press('Correct client or rates');
+  await desk.fill('Pay rate', '45');
+  await desk.fill('Reason', 'Agreed by phone');
+  await desk.screenshot('charges');
+  await desk.press('Save');
+  await desk.sees(/^Corrected pay rate from 40.00 to 45.00: Agreed by phone/);
+  await phone.sees('USD 45.00 for 1 h');
+
+  await phone.byRole('button', 'Correct my times').waitFor();
+  await admin.post(`/invoices/${(await submittedInvoice(provider, [job])).id}/approve`);
+  await phone.seesNo('Correct my times');
+});

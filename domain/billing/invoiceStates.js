@@ -16,6 +16,7 @@ const ACTIONS = {
 export const REVIEW_ACTIONS = ['approve', 'reject', 'mark-paid'];
 
 export const invoiceAllows = ({ status }, action) => ACTIONS[action].from === status;
+export const isFinal = ({ status }) => ['approved', 'paid'].includes(status);
 export const doneWords = (action) => ACTIONS[action].done;
 
 export const checkInvoiceAllows = (invoice, action) => {

@@ -1,6 +1,6 @@
 // What a job is worth. A provider's invoice and a client's bill differ only in the rate.
 import { amountOf } from '../money/amounts.js';
-import { pick } from '../records.js';
+import { differences, pick } from '../records.js';
 import { formatDuration } from '../time/format.js';
 import { minutesBetween } from '../time/instants.js';
 import { isLateCancellation } from './terms.js';
@@ -34,16 +34,13 @@ export const workedHours = ({ checkInAt, checkOutAt }) =>
 
 export const isChargeable = (job) => job.status === 'completed' || job.cancellationBillable;
 
-const CHARGE_FIELDS = [
-  'checkInAt',
-  'checkOutAt',
-  'noShow',
-  'cancellationBillable',
-  'payRate',
-  'billRate',
-];
-export const changesCharge = (before, after) =>
-  CHARGE_FIELDS.some((name) => before[name] !== after[name]);
+const HOURS_FIELDS = ['checkInAt', 'checkOutAt', 'noShow', 'cancellationBillable', 'billingTerms'];
+
+const changesAny = (names) => (before, after) =>
+  Object.keys(differences(before, pick(after, names))).length > 0;
+
+export const changesPay = changesAny([...HOURS_FIELDS, 'payRate']);
+export const changesBill = changesAny([...HOURS_FIELDS, 'billRate', 'clientId', 'clientReference']);
 
 /** The hours that a completed job, or a billable cancellation, is charged for: `[{kind, hours}]`. */
 export const chargesFor = (job) => {

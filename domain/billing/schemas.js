@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { assignmentFields } from '../assignments/schemas.js';
 import {
   commaList,
   decimal,
@@ -91,3 +92,10 @@ export const agencyTermsSchema = clientTermsSchema.extend({
 });
 
 export const cancellationChargeSchema = z.object({ billable: flag('Billable') });
+
+export const CORRECTABLE_CHARGES = ['clientName', 'clientReference', 'billRate', 'payRate'];
+
+export const chargeCorrectionSchema = assignmentFields
+  .pick(Object.fromEntries(CORRECTABLE_CHARGES.map((name) => [name, true])))
+  .partial()
+  .extend(rejectionSchema.shape);

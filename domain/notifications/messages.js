@@ -21,6 +21,7 @@ const ASSIGNMENT_EVENTS = {
   'correction-requested': 'Time correction requested',
   'correction-declined': 'Time correction declined',
   'times-set': 'Times corrected',
+  'pay-corrected': 'Pay corrected',
 };
 
 /** `others` counts further jobs, such as the dates of a series, that the same event touched. */

@@ -25,6 +25,8 @@ const SENTENCES = {
   'correction-requested': (times, timeZone) =>
     `Asked to correct the times to ${worked(times, timeZone)}`,
   'times-set': (times, timeZone) => `Times set to ${worked(times, timeZone)}`,
+  'charges-corrected': ({ was, now }) =>
+    `Corrected ${joinWords(Object.keys(was).map((name) => `${fieldWords(name)} from ${was[name] ?? 'none'} to ${now[name] ?? 'none'}`))}`,
   'auto-offer-started': () => 'Auto-offer started',
   'auto-offer-stopped': () => 'Auto-offer stopped',
   'auto-offer-ended': () => 'Auto-offer ended',

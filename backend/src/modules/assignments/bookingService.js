@@ -36,18 +36,21 @@ export const locateJob = async (ctx, { address, lat, lng }) => {
   return { ...named, lat: place.lat, lng: place.lng, locationPrecision: place.precision };
 };
 
+// The client comes last, where `renameClientOnJobs` looks for it.
+export const searchTextOf = (job, client) =>
+  searchKey(
+    [job.reference, job.title, job.consumerName, job.clientReference, client.name]
+      .filter(Boolean)
+      .join(' '),
+  );
+
 /** The columns that follow from what was typed. */
 export const derivedColumns = (job, client, agency) => ({
   clientId: client.id,
   clientName: client.name,
   consumerKey: job.consumerName ? searchKey(job.consumerName) : null,
   languages: resolveLanguagePair(job.languagePair, agency),
-  // The client comes last, where `renameClientOnJobs` looks for it.
-  searchText: searchKey(
-    [job.reference, job.title, job.consumerName, job.clientReference, client.name]
-      .filter(Boolean)
-      .join(' '),
-  ),
+  searchText: searchTextOf(job, client),
 });
 
 const takeJobNumbers = async (ctx, count) => {

@@ -2,11 +2,13 @@
 import {
   agencyTermsSchema,
   cancellationChargeSchema,
+  chargeCorrectionSchema,
   clientTermsSchema,
 } from '#domain/billing/schemas.js';
 import { ADMINS, MEMBERS } from '../../middleware/authenticate.js';
 import { jobAction } from '../assignments/jobAction.js';
 import { findClient } from '../clients/clientService.js';
+import { correctCharges } from './chargeCorrection.js';
 import { describeJobMoney, setCancellationBillable } from './jobMoney.js';
 import { fixTerms, saveTerms, termsOf } from './termsService.js';
 
@@ -46,6 +48,13 @@ export const routes = [
     'Charge or waive a cancelled job, for provider and client alike',
     setCancellationBillable,
     cancellationChargeSchema,
+  ),
+  jobAction(
+    'charges',
+    ADMINS,
+    'Correct the client, reference or rates of finished work',
+    correctCharges,
+    chargeCorrectionSchema,
   ),
 ];
 

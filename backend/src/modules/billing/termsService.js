@@ -24,7 +24,7 @@ export const saveTerms = async (ctx, ownerId, fields) => {
   return terms;
 };
 
-const currentTerms = async (ctx, clientId) =>
+export const currentTerms = async (ctx, clientId) =>
   termsFor(await termsOf(ctx, ctx.agency.id), await termsOf(ctx, clientId));
 
 /** A job takes the terms of the moment when it gets its holder, or moves to another client. */

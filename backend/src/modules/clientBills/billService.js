@@ -1,5 +1,5 @@
 // Issuing, reading and voiding client bills.
-import { billLines, changesCharge, LINE_FIELDS } from '#domain/billing/lines.js';
+import { billLines, changesBill, LINE_FIELDS } from '#domain/billing/lines.js';
 import { billingProblem } from '#domain/billing/problems.js';
 import { withFlag } from '#domain/billing/timeFlags.js';
 import { totalOf } from '#domain/money/amounts.js';
@@ -125,7 +125,7 @@ export const voidBill = async (ctx, id, { reason = null }) => {
 };
 
 export const protectBilledJob = async (ctx, { before, after }) => {
-  if (!after.clientBillId || !changesCharge(before, after)) return;
+  if (!after.clientBillId || !changesBill(before, after)) return;
   const { number } = await findBill(ctx, after.clientBillId);
   throw billingProblem('job_on_bill', {
     message: `This job is on ${number}. Void that bill first.`,

@@ -9,8 +9,8 @@ import Stack from '../../../components/common/Stack';
 import Field from '../../../components/forms/Field';
 import Submit from '../../../components/forms/Submit';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
-import { useSession } from '../../../hooks/useSession';
 import { useWide } from '../../../utils/useWide';
+import RateFields from '../../common/jobs/RateFields';
 import ScopeFields from '../jobs/ScopeFields';
 import ExtraFields from './ExtraFields';
 import { OPTIONAL_FIELDS, usesOptions } from './jobValues';
@@ -24,7 +24,6 @@ import WorkFields from './WorkFields';
 const COLUMN = 420;
 
 const JobForm = ({ form, job, children }) => {
-  const { currency } = useSession();
   const wide = useWide();
   const seats = useFieldArray({ control: form.control, name: 'extraSeats' });
   const [opened, setOpened] = useState(() => usesOptions(form.getValues()));
@@ -59,24 +58,7 @@ const JobForm = ({ form, job, children }) => {
         <Stack>
           <TimeFields form={form} onAddSeat={job ? undefined : addSeat} />
           <Card title="Rates and notes" emoji="💵">
-            <Columns min={130}>
-              <Field
-                form={form}
-                name="billRate"
-                label="Bill rate"
-                required
-                kind="decimal"
-                hint={`${currency} an hour`}
-              />
-              <Field
-                form={form}
-                name="payRate"
-                label="Pay rate"
-                required
-                kind="decimal"
-                hint={`${currency} an hour`}
-              />
-            </Columns>
+            <RateFields form={form} />
             <Field
               form={form}
               name="notes"

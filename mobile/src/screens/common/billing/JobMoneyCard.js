@@ -1,6 +1,7 @@
 // On a job: its terms, what it came to, and the invoice and bill that it is on.
 import { useNavigation } from '@react-navigation/native';
-import { formatQuantity } from '#domain/billing/lines.js';
+import { useState } from 'react';
+import { formatQuantity, isChargeable } from '#domain/billing/lines.js';
 import { describeTerms } from '#domain/billing/terms.js';
 import { formatMoney, totalOf } from '#domain/money/amounts.js';
 import { sentenceCase } from '#domain/words.js';
@@ -11,6 +12,7 @@ import ListRow from '../../../components/common/ListRow';
 import Pill from '../../../components/common/Pill';
 import { useChargeCancellation, useJobMoney } from '../../../hooks/useClientBills';
 import { useSession } from '../../../hooks/useSession';
+import ChargesDialog from './ChargesDialog';
 
 const worthOf = (lines = [], currency) =>
   lines.length > 0 &&
@@ -21,6 +23,7 @@ const JobMoney = ({ job }) => {
   const { isAdmin, currency } = useSession();
   const { terms, payLines, billLines, invoice, clientBill } = useJobMoney(job.id).data ?? {};
   const charge = useChargeCancellation(job.id);
+  const [correcting, setCorrecting] = useState(false);
   const canDecideCharge = isAdmin && job.status === 'cancelled';
   if (!terms && !payLines?.length && !billLines?.length && !canDecideCharge) return null;
 
@@ -52,6 +55,14 @@ const JobMoney = ({ job }) => {
           onPress={() => navigation.navigate('InvoiceEditor', { jobs: job.id })}
         />
       )}
+      {isAdmin && isChargeable(job) && (
+        <Button
+          variant="outline"
+          label="Correct client or rates"
+          onPress={() => setCorrecting(true)}
+        />
+      )}
+      {correcting && <ChargesDialog job={job} onClose={() => setCorrecting(false)} />}
       {canDecideCharge && (
         <Button
           variant="outline"

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { isLateReturn, returnSchemaFor } from '#domain/assignments/holding.js';
 import { isOfferOpen } from '#domain/assignments/offers.js';
 import { allows } from '#domain/assignments/states.js';
+import { isFinal } from '#domain/billing/invoiceStates.js';
 import JobHeading from '../../../components/cards/JobHeading';
 import TeamCard from '../../../components/cards/TeamCard';
 import Button from '../../../components/common/Button';
@@ -11,6 +12,7 @@ import Notice from '../../../components/common/Notice';
 import Page from '../../../components/common/Page';
 import Row from '../../../components/common/Row';
 import { useAssignment } from '../../../hooks/useAssignments';
+import { useJobMoney } from '../../../hooks/useClientBills';
 import { useNow } from '../../../hooks/useNow';
 import { useMarkSeen, useOwnOffers } from '../../../hooks/useOffers';
 import { useOnline } from '../../../hooks/useOnline';
@@ -29,6 +31,7 @@ const Held = ({ job, now }) => {
   const [dialog, openDialog] = useState(null);
   const close = () => openDialog(null);
   const whenOnline = { offline: !useOnline() };
+  const isSettled = isFinal(useJobMoney(job.id).data?.invoice ?? {});
   return (
     <>
       <JobHeading job={job} timeZone={timeZone}>
@@ -38,7 +41,7 @@ const Held = ({ job, now }) => {
         <CheckButtons job={job} />
         <Row wrap>
           <Slot name="jobActions" job={job} />
-          {(job.start <= now || job.checkInAt) && (
+          {(job.start <= now || job.checkInAt) && !isSettled && (
             <Button
               small
               grow
