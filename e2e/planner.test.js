@@ -34,6 +34,8 @@ test("a dispatcher plans the demo agency's week, edits it and sends it, and the 
   const dropped = await openBlock(1);
   await desk.press(/^Drop/);
   await desk.sees(/^Dropped \(\d\)$/);
+  await desk.page.reload();
+  await desk.sees(/^Dropped \(\d\)$/);
   const changed = await openBlock(1);
   await desk.press('Change');
   const other = desk.page

@@ -1,14 +1,17 @@
 // A proposal with the dispatcher's edits. A pin or a drop shows at once; a new provider, or a job
 // that comes back without one, needs the rest planned around it.
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { groupBy, indexBy, pick } from '#domain/records.js';
 import { useStartPlan } from '../../../hooks/usePlan';
+import { usePlanEdits } from '../../../hooks/usePlanEdits';
 
 const pinOf = (proposal) => pick(proposal, ['assignmentId', 'providerId']);
 
-export const useReview = ({ request, proposal: { proposals, jobs, leftovers } }) => {
-  const [pins, setPins] = useState(() => proposals.filter(({ pinned }) => pinned).map(pinOf));
-  const [dropped, setDropped] = useState(request.dropped);
+export const useReview = ({ id: planId, request, proposal: { proposals, jobs, leftovers } }) => {
+  const [{ pins, dropped }, edit] = usePlanEdits(planId, () => ({
+    pins: proposals.filter(({ pinned }) => pinned).map(pinOf),
+    dropped: request.dropped,
+  }));
   const start = useStartPlan();
 
   const view = useMemo(() => {
@@ -49,15 +52,15 @@ export const useReview = ({ request, proposal: { proposals, jobs, leftovers } })
     start,
     planAgain,
     isEdited: dropped.length !== request.dropped.length,
-    togglePin: (job) => setPins(job.pinned ? otherPins(job) : [pinOf(job), ...pins]),
+    togglePin: (job) => edit({ pins: job.pinned ? otherPins(job) : [pinOf(job), ...pins] }),
     giveTo: (job, providerId) =>
       planAgain({ pins: [{ assignmentId: job.id, providerId }, ...otherPins(job)] }),
-    drop: (job) => setDropped([...dropped, ...teamOf(job)]),
+    drop: (job) => edit({ dropped: [...dropped, ...teamOf(job)] }),
     putBack: (job) => {
       const team = teamOf(job);
       const rest = dropped.filter((id) => !team.includes(id));
       if (request.dropped.includes(job.id)) planAgain({ dropped: rest });
-      else setDropped(rest);
+      else edit({ dropped: rest });
     },
   };
 };
