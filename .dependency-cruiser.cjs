@@ -1,5 +1,5 @@
 // The directions in which imports may go. docs/architecture.md draws them.
-const TESTS = '\\.test\\.js$|/testing/';
+const TESTS = '\\.(test|tour)\\.js$|/testing/';
 const app = (...folders) => `^mobile/src/(${folders.join('|')})/`;
 
 const never = (name, from, to) => ({

@@ -3,7 +3,8 @@ import { startTestServer } from '../backend/testing/testServer.js';
 import { launchChromium } from './support/browser.js';
 import { CONDITIONS, layoutFaults, visitUnder } from './support/layout.js';
 import { TOUR } from './support/tour.js';
-import { prepareTour, TOUR_NOW } from './support/tourAgency.js';
+import { TOUR_NOW } from './support/tourAgency.js';
+import { prepareTour } from './support/tourVisits.js';
 
 // Jest starts concurrent tests without waiting for `beforeAll`.
 const server = await startTestServer({ now: TOUR_NOW });

@@ -6,7 +6,8 @@ import { startTestServer } from '../backend/testing/testServer.js';
 import { DESKTOP, launchChromium, PHONE } from './support/browser.js';
 import { CONDITIONS, visitUnder } from './support/layout.js';
 import { TOUR } from './support/tour.js';
-import { prepareTour, TOUR_NOW } from './support/tourAgency.js';
+import { TOUR_NOW } from './support/tourAgency.js';
+import { prepareTour } from './support/tourVisits.js';
 
 const PHONE_STOPS = ['provider offers', 'provider job', 'provider availability'];
 const GAP = 24;

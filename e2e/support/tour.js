@@ -174,3 +174,15 @@ export const TOUR = [
   ...empty('admin', ['plan', 'chat', 'invoices', 'billing', 'clients', 'inbox']),
   ...empty('provider', ['schedule', 'availability', 'credentials', 'invoices']),
 ].map((each) => ({ ...each, name: `${each.role} ${each.name}` }));
+
+export const naming = (records, text) => text.replace(/:(\w+)/g, (_, name) => records[name]);
+
+/** `device` is a browser or a phone. */
+export const takeSteps = async (device, steps, records) => {
+  for (const step of steps) {
+    await device.settle();
+    const [action, name, text] = Array.isArray(step) ? step : ['press', step];
+    await device[action](name, ...(text ? [naming(records, text)] : []));
+  }
+  await device.settle();
+};

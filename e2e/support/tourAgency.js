@@ -1,19 +1,12 @@
-// The demo agency with the people and records that the tour names, and the way to a stop.
+// The demo agency with the people and records that the tour names.
 import { fillDemo } from '../../backend/src/demo/fillDemo.js';
 import { apiClient } from '../../backend/src/demo/apiClient.js';
 import { newAgency, newProvider, signIn } from '../../backend/testing/people.js';
 import { csv, jobTable } from '../../backend/testing/spreadsheets.js';
 import { pick } from '../../domain/records.js';
-import { openApp } from './browser.js';
-import { START } from './travel.js';
 
 /** Tuesday 12 January 2027, 10:40 in New York, when jobs are done, under way and ahead. */
 export const TOUR_NOW = '2027-01-12T15:40:00.000Z';
-
-const ON_THE_WAY = {
-  permissions: ['geolocation', 'notifications'],
-  geolocation: { latitude: START.lat, longitude: START.lng, accuracy: 5 },
-};
 
 const recordsOf = async (demo, { admin, provider }) => {
   const first = async (path, person = admin) => (await person.get(path)).items[0];
@@ -42,7 +35,9 @@ const recordsOf = async (demo, { admin, provider }) => {
   const unbilled = await first('/client-bills/unbilled');
   return {
     ...Object.fromEntries(Object.entries(records).map(([name, { id }]) => [name, id])),
-    unbilled: new URLSearchParams(pick(unbilled, ['clientName', 'periodStart', 'periodEnd'])),
+    unbilled: String(
+      new URLSearchParams(pick(unbilled, ['clientName', 'periodStart', 'periodEnd'])),
+    ),
     bookings: csv(jobTable({}, { Title: 'Hearing', Address: '' })),
     roster: 'Name,E-mail\nNew Sample,invited@example.org',
   };
@@ -67,33 +62,8 @@ const peopleOf = async (server, demo) => {
   };
 };
 
-/** Fills the server. Gives `visit(stop, viewport, look)`, which calls `look(device)` at that stop. */
-export const prepareTour = async (server, browser, options) => {
+export const fillTourAgency = async (server) => {
   const demo = await fillDemo(server.runtime);
   const people = await peopleOf(server, demo);
-  const records = await recordsOf(demo, people);
-  const filled = (text) => text.replace(/:(\w+)/g, (_, name) => records[name]);
-  // A device is used again, because its browser has the app compiled.
-  const idle = Object.fromEntries(Object.keys(people).map((name) => [name, []]));
-
-  const openAt = async (as, path, viewport) => {
-    const device = idle[as].pop();
-    if (!device) return openApp(browser, people[as], { ...ON_THE_WAY, ...options, path, viewport });
-    await device.page.setViewportSize(viewport);
-    await device.go(path);
-    return device;
-  };
-
-  return async ({ as, path, steps }, viewport, look) => {
-    const device = await openAt(as, filled(path), viewport);
-    for (const step of steps) {
-      await device.settle();
-      const [action, name, text] = Array.isArray(step) ? step : ['press', step];
-      await device[action](name, ...(text ? [filled(text)] : []));
-    }
-    await device.settle();
-    const seen = await look(device);
-    idle[as].push(device);
-    return seen;
-  };
+  return { people, records: await recordsOf(demo, people) };
 };

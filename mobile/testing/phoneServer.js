@@ -5,7 +5,7 @@ import { runInThisContext } from 'node:vm';
 
 /**
  * One real server for a test file, to hand to backend/testing/people.js.
- * `setClock`, `sweep`, `restart` and `pushesTo` are awaited one at a time.
+ * Its calls to the server's process are awaited one at a time.
  */
 export const serverForTests = () => {
   let child;
@@ -19,6 +19,7 @@ export const serverForTests = () => {
     setClock: call('setClock'),
     sweep: call('sweep'),
     restart: call('restart'),
+    fillTour: call('fillTour'),
     pushesTo: ({ id }) => call('pushesTo')({ id }),
   };
 

@@ -42,7 +42,6 @@ const LineDetails = ({ line, timeZone, reference }) => (
       </Text>
     </Row>
     <Row spread wrap align="flex-start" gap="xs">
-      {' '}
       <Text variant="small" muted style={styles.source}>
         {sourceOf(line, reference)}
       </Text>

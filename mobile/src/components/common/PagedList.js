@@ -23,7 +23,6 @@ const PagedList = ({
   keyOf = idOf,
 }) => (
   <AboveKeyboard>
-    {' '}
     <VirtualList
       data={items}
       keyExtractor={keyOf}
@@ -41,7 +40,7 @@ const PagedList = ({
       refreshControl={<PullToRefresh onRefresh={list.refetch} />}
       contentContainerStyle={styles.content}
     />
-    {footer && <Footer width={width}>{footer}</Footer>}{' '}
+    {footer && <Footer width={width}>{footer}</Footer>}
   </AboveKeyboard>
 );
 
