@@ -1,5 +1,6 @@
 // All that a database holds, in a form that compares equal across SQLite and PostgreSQL.
 import { createHash } from 'node:crypto';
+import { dataTables } from '../src/db/migrations.js';
 
 const canonical = (_name, value) => {
   if (value?.type === 'Buffer')
@@ -12,8 +13,7 @@ const canonical = (_name, value) => {
 
 export const everyRow = async (db) => {
   const tables = {};
-  for (const { name } of await db.introspection.getTables()) {
-    if (name === 'socket_io_attachments') continue;
+  for (const { name } of await dataTables(db)) {
     const rows = await db.selectFrom(name).selectAll().execute();
     tables[name] = rows.map((row) => JSON.stringify(row, canonical)).sort();
   }

@@ -64,6 +64,7 @@ test('every row and document survives a trip to SQLite and back, and the same to
   cleanUps.push(restored.stop);
   const sameAdmin = apiClient(restored.url, admin.token);
   expect((await sameAdmin.get(fileUrl)).equals(Buffer.from(samplePdf()))).toBe(true);
+  expect((await sameAdmin.get('/assignments?search=J-1002')).items).toHaveLength(1);
   expect((await newJob(sameAdmin)).reference).toBe(`J-${1001 + original.assignments.length}`);
   const orphan = restored.runtime.db.insertInto('providerProfiles').values({ userId: 'nobody' });
   await expect(orphan.execute()).rejects.toMatchObject({

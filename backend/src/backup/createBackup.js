@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { sql } from 'kysely';
 import { StartupError } from '../config/settings.js';
-import { migrate, migrationState } from '../db/migrations.js';
+import { dataTables, migrate, migrationState } from '../db/migrations.js';
 import { connect, describeDatabase } from '../db/openDatabase.js';
 import { openSqlite, sqliteFile } from '../db/sqlite.js';
 import {
@@ -30,7 +30,7 @@ const copyFromPostgres = async (settings, draft) => {
       await migrate(target, done);
       await sql`pragma foreign_keys = off`.execute(target);
       await sql`pragma journal_mode = delete`.execute(target);
-      const tables = await target.introspection.getTables();
+      const tables = await dataTables(target);
       await target.transaction().execute((writing) => copyTables(tables, reading, writing));
     });
   } finally {

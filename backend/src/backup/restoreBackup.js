@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { asStartupError, StartupError } from '../config/settings.js';
-import { migrate, migrationState } from '../db/migrations.js';
+import { dataTables, migrate, migrationState } from '../db/migrations.js';
 import { describeDatabase, openDatabase } from '../db/openDatabase.js';
 import { APPLICATION_NAME } from '../db/postgres.js';
 import { openSqlite, sqliteFile } from '../db/sqlite.js';
@@ -103,7 +103,7 @@ const copyIntoPostgres = async (settings, draft, force) => {
   const target = await openDatabase(settings);
   const source = openSqlite(draft);
   try {
-    const tables = await source.introspection.getTables();
+    const tables = await dataTables(source);
     await target.transaction().execute(async (writing) => {
       await checkPostgresIsFree(settings, writing, force);
       await withoutForeignKeys(writing, tables, () => copyTables(tables, source, writing));

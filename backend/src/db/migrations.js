@@ -6,6 +6,10 @@ const MIGRATIONS = new URL('../../migrations/', import.meta.url);
 
 export const MIGRATIONS_TABLE = 'kysely_migration';
 
+/** The tables that hold the agencies' data, and that both databases have. */
+export const dataTables = async (db) =>
+  (await db.introspection.getTables()).filter(({ name }) => !/^(search|socket_io)_/.test(name));
+
 const knownMigrations = async () =>
   (await readdir(MIGRATIONS)).map((file) => file.replace('.js', '')).sort();
 

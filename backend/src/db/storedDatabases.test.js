@@ -37,6 +37,7 @@ test.each(versions)(
       expect(await columnsOf(server)).toEqual(await columnsOf(fresh));
       expect(await keyFacts(server)).toEqual(JSON.parse(stored(`${version}.facts.gz`)));
       const admin = await signIn(server, 'dispatcher@example.org');
+      expect((await admin.get('/assignments?search=J-1002')).items).toHaveLength(1);
       const job = await newJob(admin, { start: at('03-02 09:00'), end: at('03-02 10:00') });
       const { items } = await admin.get(`/assignments/${job.id}/matches`);
       expect(items[0].eligible).toBe(true);

@@ -5,6 +5,7 @@ import { byStart, indexBy } from '#domain/records.js';
 import { addDays, startOfDay } from '#domain/time/calendar.js';
 import { addHours } from '#domain/time/instants.js';
 import { contains, countsBy, countsUpTo, pageOf, sliceOf } from '../../db/rows.js';
+import { jobsWithRareWords } from '../../db/searchIndex.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { assignmentRows, findAssignment } from './assignmentStore.js';
 import { presentAssignments } from './assignmentViews.js';
@@ -28,7 +29,7 @@ const ownSchedule = (ctx, query, when) => {
   );
 };
 
-const visibleRows = (ctx, { when, providerId, clientId, seriesId, search }) => {
+const visibleRows = (ctx, { when, providerId, clientId, seriesId, search, hits }) => {
   const rows = assignmentRows(ctx);
   // A provider cannot filter on what a stub hides.
   if (!isAdmin(ctx))
@@ -38,6 +39,7 @@ const visibleRows = (ctx, { when, providerId, clientId, seriesId, search }) => {
     .$if(Boolean(providerId), (query) => query.where('providerId', '=', providerId))
     .$if(Boolean(clientId), (query) => query.where('clientId', '=', clientId))
     .$if(Boolean(seriesId), (query) => query.where('seriesId', '=', seriesId))
+    .$if(Boolean(hits), (query) => query.where('id', 'in', hits))
     .$if(Boolean(search), (query) => query.where(contains('searchText', searchKey(search))));
 };
 
@@ -61,9 +63,14 @@ export const filteredAssignments = (ctx, filters) => {
   return rowsSinceEver(ctx, filters).$if(Boolean(since), endingAfter(since));
 };
 
+const withHits = async (ctx, filters) =>
+  filters.search
+    ? { ...filters, hits: await jobsWithRareWords(ctx.db, searchKey(filters.search)) }
+    : filters;
+
 export const listAssignments = async (ctx, query) => {
   const since = sinceOf(ctx, query);
-  const rows = rowsSinceEver(ctx, query);
+  const rows = rowsSinceEver(ctx, await withHits(ctx, query));
   const parts = since ? rows.$call(inPartsEndingAfter(since)) : [rows];
   const page = await (query.when === 'past'
     ? pageOf(parts.reverse(), query, ['start', 'id'], 'desc')
@@ -75,7 +82,7 @@ const countByStatus = (ctx, { atMost, ...filters }) => {
   // Naming the statuses gives each its own range of an index.
   const status = filters.status?.length ? filters.status : STATUSES;
   // These have indexes of their own, which would be walked once for each status.
-  const inOnePass = !atMost || filters.clientId || filters.seriesId;
+  const inOnePass = !atMost || filters.clientId || filters.seriesId || filters.hits;
   return inOnePass
     ? countsBy(filteredAssignments(ctx, { ...filters, status }), 'status')
     : countsUpTo(
@@ -88,7 +95,7 @@ const countByStatus = (ctx, { atMost, ...filters }) => {
 };
 
 export const countAssignments = async (ctx, filters) => {
-  const counts = await countByStatus(ctx, filters);
+  const counts = await countByStatus(ctx, await withHits(ctx, filters));
   const countOf = (status) => Math.min(counts[status] ?? 0, filters.atMost ?? Infinity);
   const any = await assignmentRows(ctx).clearSelect().select('id').limit(1).executeTakeFirst();
   return {

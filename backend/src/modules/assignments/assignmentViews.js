@@ -25,15 +25,15 @@ export const presentOffer = (offer, now) => ({
 });
 
 /** The calling provider's latest offer of each job, by the job's id. */
-export const ownOffers = async ({ db, user }, jobs) =>
-  indexBy(
-    await whereIn(
-      db.selectFrom('offers').selectAll().where('providerId', '=', user.id).orderBy('id'),
-      'assignmentId',
-      valuesOf(jobs, 'id'),
-    ),
+export const ownOffers = async ({ db, user }, jobs) => {
+  const own = db.selectFrom('offers').selectAll().where('providerId', '=', user.id);
+  // Asked for them in order, SQLite would walk all of the provider's offers.
+  const offers = await whereIn(own, 'assignmentId', valuesOf(jobs, 'id'));
+  return indexBy(
+    offers.sort((a, b) => (a.id < b.id ? -1 : 1)),
     'assignmentId',
   );
+};
 
 /** A job and the caller's offer of it. A provider who never had one gets a 404; a direct assignment counts as one. */
 export const findOwnAssignment = async (ctx, id) => {

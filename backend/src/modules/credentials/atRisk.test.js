@@ -71,6 +71,21 @@ test.each([
   },
 );
 
+test('a catalogue edit reaches holders of a higher level, and rewords a standing flag', async () => {
+  const low = await admin.post('/credential-types', { name: 'Low' });
+  const middle = await admin.post('/credential-types', { name: 'Middle', countsAs: [low.id] });
+  await admin.post('/credential-types', { name: 'High', countsAs: [middle.id] });
+  const senior = await newProvider(admin);
+  await verifiedCredential(admin, senior, { type: 'High' });
+  const booked = await bookedJob(admin, senior, { requiredCredentialType: 'Low' });
+  await admin.patch(`/credential-types/${middle.id}`, { countsAs: [] });
+  expect(await risks()).toMatchObject([{ assignmentId: booked.id }]);
+  await admin.patch(`/credential-types/${low.id}`, { name: 'Entry' });
+  expect((await risks())[0].message).toMatch('Entry');
+  await admin.patch(`/credential-types/${middle.id}`, { countsAs: [low.id] });
+  expect(await risks()).toEqual([]);
+});
+
 test('only a verified renewal clears the flag, live on both sides', async () => {
   await reject(admin, credential);
   const renewal = await provider.post(`${own()}/renew`, { expiresOn: '2028-01-01' });

@@ -4,22 +4,37 @@ import { credentialProblem } from '#domain/credentials/problems.js';
 import { MAX_CREDENTIAL_TYPES } from '#domain/credentials/schemas.js';
 import { STARTING_TYPES } from '#domain/credentials/startingTypes.js';
 import { found } from '#domain/problems.js';
+import { unique, valuesOf } from '#domain/records.js';
 import { newId } from '../../db/rows.js';
-import { recheckJobs } from '../matching/recheckService.js';
+import { providersAtRisk, recheckJobs } from '../matching/recheckService.js';
 import { allProviders } from '../providers/roster.js';
 import { credentialRows } from './credentialStore.js';
 
 const BLANK_TYPE = { aliases: [], perLanguage: false, perState: false, countsAs: [] };
 
-/** An edit can change who is cleared, so every booked job and pending offer is checked again. */
+/** The keys of the credentials that count as the type with this id. */
+const keysCountingAs = (agency, id) => {
+  const { types, accepting } = catalogueOf(agency);
+  const type = types.find((each) => each.id === id);
+  return type ? accepting(type.name).map(([key]) => key) : [];
+};
+
+/** An edit can change whether a type's holders are cleared, and the words of any standing flag. */
 const saveEdit = async (ctx, id, edit) => {
-  const others = ctx.agency.credentialTypeEdits.filter((other) => other.id !== id);
+  const before = ctx.agency;
+  const others = before.credentialTypeEdits.filter((other) => other.id !== id);
   const changes = { credentialTypeEdits: edit ? [...others, edit] : others };
-  await ctx.db.updateTable('agencies').set(changes).where('id', '=', ctx.agency.id).execute();
-  ctx.agency = { ...ctx.agency, ...changes };
-  const everyone = (await allProviders(ctx)).map((provider) => provider.id);
-  ctx.announce('credential-type', id, everyone);
-  await recheckJobs(ctx, {});
+  await ctx.db.updateTable('agencies').set(changes).where('id', '=', before.id).execute();
+  ctx.agency = { ...before, ...changes };
+  const everyone = await allProviders(ctx);
+  ctx.announce('credential-type', id, valuesOf(everyone, 'id'));
+
+  const keys = new Set([before, ctx.agency].flatMap((agency) => keysCountingAs(agency, id)));
+  const holders = everyone.filter(({ credentials }) =>
+    credentials.some(({ typeKey }) => keys.has(typeKey)),
+  );
+  const providerIds = unique([...valuesOf(holders, 'id'), ...(await providersAtRisk(ctx))]);
+  await recheckJobs(ctx, { providerIds });
 };
 
 const findType = ({ agency }, id) =>

@@ -41,6 +41,16 @@ const JUDGED_COLUMNS = [
 export const upcomingJobs = (ctx) =>
   assignmentRows(ctx).clearSelect().select(JUDGED_COLUMNS).$call(endingAfter(ctx.now));
 
+export const providersAtRisk = async (ctx) =>
+  valuesOf(
+    await assignmentRows(ctx)
+      .clearSelect()
+      .select('providerId')
+      .where('atRiskReason', 'is not', null)
+      .execute(),
+    'providerId',
+  );
+
 const inScope = (query, providerColumn, { providerIds, assignmentIds, clientId, consumerKey }) => {
   const narrowed = query
     .$if(Boolean(clientId), (rows) => rows.where('clientId', '=', clientId))
