@@ -9,6 +9,31 @@ class JsonParameterCompiler extends PostgresQueryCompiler {
   }
 }
 
+const MOST_PREPARED = 400;
+const MOST_PREPARED_PARAMETERS = 20;
+// The best plan for a page or a search depends on its values.
+const PLANNED_EACH_TIME = / (limit|like) /;
+
+// Parsing and planning take longer than running most of our statements, so each connection keeps them.
+class PreparingClient extends pg.Client {
+  #names = new Map();
+
+  #nameOf(text, values) {
+    const names = this.#names;
+    const isWorthKeeping = () =>
+      names.size < MOST_PREPARED &&
+      values.length <= MOST_PREPARED_PARAMETERS &&
+      !PLANNED_EACH_TIME.test(text);
+    if (!names.has(text) && isWorthKeeping()) names.set(text, `s${names.size}`);
+    return names.get(text);
+  }
+
+  query(text, values, ...rest) {
+    const name = values?.length && this.#nameOf(text, values);
+    return super.query(name ? { name, text } : text, values, ...rest);
+  }
+}
+
 export const APPLICATION_NAME = 'interpreter-scheduling';
 
 export const connectionOptions = (connectionString) => ({
@@ -24,7 +49,12 @@ export const connectionOptions = (connectionString) => ({
 export const postgresPool = (connectionString, logger, options) => {
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({ ...connectionOptions(connectionString), types, ...options });
+  const pool = new pg.Pool({
+    ...connectionOptions(connectionString),
+    Client: PreparingClient,
+    types,
+    ...options,
+  });
   // Without these listeners a dropped connection ends the process.
   const report = (error) => logger?.warn({ err: error }, 'database connection lost');
   pool.on('error', report);

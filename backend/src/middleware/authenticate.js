@@ -1,9 +1,8 @@
 // Turns a token into the caller, for requests and sockets alike.
 import { createHash } from 'node:crypto';
-import { CompiledQuery } from 'kysely';
 import { accountProblem } from '#domain/accounts/problems.js';
 import { problem } from '#domain/problems.js';
-import { placeholder } from '../db/dialect.js';
+import { sessionRows } from '../db/sessionRows.js';
 
 export const PUBLIC = 'public';
 /** Anyone signed in, with or without an agency. */
@@ -14,21 +13,13 @@ export const MEMBERS = ['admin', 'provider'];
 
 export const digest = (secret) => createHash('sha256').update(secret).digest('base64url');
 
-// Every request makes these three reads, so they skip the query builder.
-const rowBy = async (db, table, column, value) => {
-  const text = `select * from "${table}" where "${column}" = ${placeholder(db, 1)}`;
-  return (await db.executeQuery(CompiledQuery.raw(text, [value]))).rows[0];
-};
-
 const identify = async ({ db, clock }, token) => {
-  const session =
-    typeof token === 'string' && (await rowBy(db, 'sessions', 'tokenHash', digest(token)));
+  const { session, user, agency } =
+    typeof token === 'string' ? await sessionRows(db, digest(token)) : {};
   if (!session || session.expiresAt <= clock.now()) throw problem('unauthenticated');
-  if (!session.userId) return { session };
-
-  const user = await rowBy(db, 'users', 'id', session.userId);
+  if (!user) return { session };
   if (!user.active) throw accountProblem('account_deactivated');
-  return { session, user, agency: await rowBy(db, 'agencies', 'id', user.agencyId) };
+  return { session, user, agency };
 };
 
 export const authorise = async (runtime, access, token) => {
