@@ -80,7 +80,7 @@ const withChanged = (known, changed) => {
     : providers;
 };
 
-const currentRoster = async (ctx) => {
+const refreshRoster = async (ctx) => {
   const { id, rosterRevision: revision } = ctx.agency;
   const cache = cacheOf(ctx);
   const known = cache.get(id) ?? {
@@ -96,6 +96,21 @@ const currentRoster = async (ctx) => {
   const roster = { revision, providers, since: known.since };
   if (!ctx.rosterUncommitted && revision > (cache.peek(id)?.revision ?? -1)) cache.set(id, roster);
   return roster;
+};
+
+// Requests that arrive together after a start share the first load. A transaction cannot wait for it,
+// since on SQLite it holds the only connection.
+const currentRoster = async (ctx) => {
+  const key = `first-roster:${ctx.agency.id}`;
+  const { caches } = ctx;
+  if (ctx.db.isTransaction || cacheOf(ctx).has(ctx.agency.id)) return refreshRoster(ctx);
+  if (!caches.has(key))
+    caches.set(
+      key,
+      refreshRoster(ctx).finally(() => caches.delete(key)),
+    );
+  await caches.get(key);
+  return refreshRoster(ctx);
 };
 
 const sharesBusyTimes = (provider) => provider.sharesBusyTimes;
