@@ -40,6 +40,8 @@ export const onlyOnce = async ({ db, session, now }, request, input, work) => {
       reply: JSON.stringify(reply),
       expiresAt: addHours(now, REMEMBERED_HOURS),
     })
+    // Writes that hold different rows can meet here, if a caller gives both one key.
+    .onConflict((conflict) => conflict.doNothing())
     .execute();
   return reply;
 };

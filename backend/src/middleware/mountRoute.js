@@ -5,6 +5,7 @@
 //   upload        {maxMb}, for a multipart field named "file"
 //   prepare       (ctx, input), for slow work before the transaction; gives `input.prepared`
 //   handle        (ctx, input), which returns the reply; in a transaction unless the method is GET
+//   holds         (input), which gives the `{table, id}` to lock in place of the whole agency
 //   transaction   false, where the handler opens its own through `input.runtime`;
 //                 `input.once(ctx, work)` then honours an Idempotency-Key
 //   status        the reply's, when it is not 200
@@ -58,8 +59,10 @@ export const mountRoute = (router, runtime, route) => {
 
     const reply = await (route.method === 'get' || route.transaction === false
       ? route.handle(runtime.read(caller), input)
-      : runtime.write(route.access === SIGNED_IN ? { session: caller.session } : caller, (ctx) =>
-          input.once(ctx, () => route.handle(ctx, input)),
+      : runtime.write(
+          route.access === SIGNED_IN ? { session: caller.session } : caller,
+          (ctx) => input.once(ctx, () => route.handle(ctx, input)),
+          route.holds?.(input),
         ));
 
     response.status(route.status ?? 200).set('Cache-Control', 'no-store');

@@ -15,13 +15,13 @@ const callerOf = (runtime, { handshake }) =>
 // A client that is refused stays away, but one whose connection drops keeps trying.
 const isWorthRetrying = ({ status }) => status >= 429;
 
-const listen = (runtime, socket, [name, { payload, handle }]) =>
+const listen = (runtime, socket, [name, { payload, holds, handle }]) =>
   socket.on(name, async (...received) => {
     const acknowledge = typeof received.at(-1) === 'function' ? received.pop() : () => {};
     try {
       const caller = await callerOf(runtime, socket);
       const input = parseFields(payload, received[0] ?? {});
-      acknowledge(await runtime.write(caller, (ctx) => handle(ctx, input)));
+      acknowledge(await runtime.write(caller, (ctx) => handle(ctx, input), holds?.(input)));
     } catch (error) {
       const { code, message } = asProblem(error, runtime.logger);
       acknowledge({ state: 'failed', code, message });

@@ -63,6 +63,19 @@ import { startTestServer } from '../../testing/testServer.js';
     expect(await eligibility()).toHaveLength(2);
   });
 
+  test('chat stays in order across nodes, and does not wait for the agency', async () => {
+    const [admin, provider] = await newCast(first, 1);
+    const path = `/threads/${(await threadOf(provider)).id}`;
+    const senders = [provider, onSecond(provider), admin, onSecond(admin)];
+    const send = (_, index) =>
+      senders[index % 4].post(`${path}/messages`, { clientId: `m${index}`, body: 'Hello' });
+    const sent = await first.runtime.write({ agency: admin.agency }, () =>
+      Promise.all(Array.from({ length: 40 }, send)),
+    );
+    expect(new Set(sent.map(({ sequence }) => sequence)).size).toBe(40);
+    expect(await admin.get(path)).toMatchObject({ lastSequence: 40, unread: 20 });
+  });
+
   test('a deactivation closes sockets and refuses requests on the other node', async () => {
     const [admin, provider] = await newCast(first, 1);
     const socket = await listenOnSecond(provider);

@@ -8,8 +8,22 @@ export const userRoom = (userId) => `user:${userId}`;
 export const adminsRoom = (agencyId) => `admins:${agencyId}`;
 export const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 
-export const lockPerson = (db, authId) =>
-  locked(db, db.selectFrom('people').select('id').where('id', '=', authId)).execute();
+export const lockRow = (db, { table, id }) =>
+  locked(db, db.selectFrom(table).select('id').where('id', '=', id)).execute();
+
+export const lockPerson = (db, authId) => lockRow(db, { table: 'people', id: authId });
+
+/** Takes a write's first lock, and gives the caller's agency as it then is. */
+const takeHold = async (trx, { agency, session }, held) => {
+  if (held) await lockRow(trx, held);
+  else if (agency)
+    return locked(
+      trx,
+      trx.selectFrom('agencies').selectAll().where('id', '=', agency.id),
+    ).executeTakeFirst();
+  else if (session) await lockPerson(trx, session.authId);
+  return agency;
+};
 
 export const createRuntime = ({ db, clock, settings, logger, gateways, features }) => {
   // Carries `emit(rooms, event, payload)`, `join(rooms, room)` and `disconnect(room)` to the sockets.
@@ -58,36 +72,31 @@ export const createRuntime = ({ db, clock, settings, logger, gateways, features 
   /**
    * Runs `work` in one transaction that holds the caller's agency, so an agency's writes happen one
    * at a time on both databases and a service may read, decide, then write. The agency is locked
-   * before any person; a caller without an agency holds only their own person.
+   * before any person; a caller without an agency holds only their own person. With `held`, a
+   * `{table, id}`, it holds that row alone, and may write only what belongs to that row.
    */
-  const transact = async (caller, work, attempt = 0) => {
+  const transact = async (caller, work, held, attempt = 0) => {
     const effects = [];
     try {
       const result = await db.transaction().execute(async (trx) => {
-        const agency =
-          caller.agency &&
-          (await locked(
-            trx,
-            trx.selectFrom('agencies').selectAll().where('id', '=', caller.agency.id),
-          ).executeTakeFirst());
-        if (!agency && caller.session) await lockPerson(trx, caller.session.authId);
+        const agency = await takeHold(trx, caller, held);
         return work(writingContext(trx, { ...caller, agency }, effects));
       });
       effects.forEach(runEffect);
       return result;
     } catch (error) {
       if (isDeadlock(error) && attempt < DEADLOCK_RETRIES)
-        return transact(caller, work, attempt + 1);
+        return transact(caller, work, held, attempt + 1);
       throw error;
     }
   };
 
   // Waiting here, not on the agency's row, leaves PostgreSQL's connections free for everyone else.
   const lastWrites = new Map();
-  const write = (caller, work) => {
-    const id = caller.agency?.id;
-    if (!id) return transact(caller, work);
-    const start = () => transact(caller, work);
+  const write = (caller, work, held) => {
+    const id = held ? `${held.table}:${held.id}` : caller.agency?.id;
+    const start = () => transact(caller, work, held);
+    if (!id) return start();
     const turn = (lastWrites.get(id) ?? Promise.resolve()).then(start, start);
     lastWrites.set(id, turn);
     return turn.finally(() => lastWrites.get(id) === turn && lastWrites.delete(id));

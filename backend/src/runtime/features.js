@@ -3,7 +3,7 @@
 //   listeners      {event: (ctx, payload)}, run inside the transaction that emits the event
 //   sweeps         {name: (runtime, signal)}, timed work that is safe to repeat and to run on several
 //                  nodes; the signal fires when the server stops
-//   socketEvents   {event: {payload, handle(ctx, payload)}}
+//   socketEvents   {event: {payload, holds(payload), handle(ctx, payload)}}, as on a route
 //   onConnect      (ctx, socket), for a socket that has signed in
 import { readdir } from 'node:fs/promises';
 

@@ -16,6 +16,7 @@ import {
   markRead,
   openThread,
   showThread,
+  threadLock,
 } from './threadService.js';
 
 export const routes = [
@@ -63,6 +64,7 @@ export const routes = [
     access: MEMBERS,
     status: 201,
     body: messageSchema.omit({ threadId: true }),
+    holds: ({ params }) => threadLock(params.id),
     handle: (ctx, { params, body }) => sendMessage(ctx, { ...body, threadId: params.id }),
   },
   {
@@ -71,6 +73,7 @@ export const routes = [
     summary: 'Mark messages read, up to a sequence number or else all',
     access: MEMBERS,
     body: readSchema,
+    holds: ({ params }) => threadLock(params.id),
     handle: (ctx, { params, body }) => markRead(ctx, params.id, body),
   },
 ];
@@ -78,6 +81,7 @@ export const routes = [
 export const socketEvents = {
   'message:send': {
     payload: messageSchema,
+    holds: ({ threadId }) => threadLock(threadId),
     handle: async (ctx, payload) => pick(await sendMessage(ctx, payload), ['id', 'state']),
   },
 };

@@ -3,11 +3,17 @@ import { sql } from 'kysely';
 import { chatProblem } from '#domain/chat/problems.js';
 import { isAdmin } from '../../middleware/authenticate.js';
 import { newId } from '../../db/rows.js';
-import { adminsRoom } from '../../runtime/createRuntime.js';
+import { adminsRoom, lockRow } from '../../runtime/createRuntime.js';
 import { activeAdminIds } from '../accounts/membershipService.js';
 import { findAssignment } from '../assignments/assignmentStore.js';
 import { findOwnAssignment } from '../assignments/assignmentViews.js';
-import { findThread, tellUnread, threadOfProvider, threadRoom } from './threadService.js';
+import {
+  findThread,
+  tellUnread,
+  threadLock,
+  threadOfProvider,
+  threadRoom,
+} from './threadService.js';
 
 const messageRows = ({ db }, threadId) =>
   db
@@ -118,6 +124,7 @@ export const sendMessage = async (ctx, { threadId, clientId, body, assignmentId 
 /** Writes to a job's holder in the calling admin's name, unless they can no longer read it. */
 export const writeAboutJob = async (ctx, job, body) => {
   const thread = await threadOfProvider(ctx, job.providerId);
-  if (thread.providerActive)
-    await sendMessage(ctx, { threadId: thread.id, clientId: newId(), body, assignmentId: job.id });
+  if (!thread.providerActive) return;
+  await lockRow(ctx.db, threadLock(thread.id));
+  await sendMessage(ctx, { threadId: thread.id, clientId: newId(), body, assignmentId: job.id });
 };

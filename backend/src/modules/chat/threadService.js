@@ -9,6 +9,9 @@ import { filterProviders } from '../providers/providerService.js';
 
 export const threadRoom = (id) => `thread:${id}`;
 
+/** Chat holds its thread alone, so that it never waits for the agency's other writes. */
+export const threadLock = (id) => ({ table: 'threads', id });
+
 const visibleThreads = (ctx) =>
   ctx.db
     .selectFrom('threads')
