@@ -92,14 +92,24 @@ export const createRuntime = ({ db, clock, settings, logger, gateways, features 
   };
 
   // Waiting here, not on the agency's row, leaves PostgreSQL's connections free for everyone else.
-  const lastWrites = new Map();
-  const write = (caller, work, held) => {
+  // Only the next in line waits on the row, so that it starts the moment that the last one commits.
+  const lastInLine = new Map();
+  const write = async (caller, work, held) => {
     const id = held ? `${held.table}:${held.id}` : caller.agency?.id;
-    const start = () => transact(caller, work, held);
-    if (!id) return start();
-    const turn = (lastWrites.get(id) ?? Promise.resolve()).then(start, start);
-    lastWrites.set(id, turn);
-    return turn.finally(() => lastWrites.get(id) === turn && lastWrites.delete(id));
+    if (!id) return transact(caller, work);
+    const ahead = lastInLine.get(id);
+    let moveUp;
+    const place = new Promise((resolve) => (moveUp = resolve));
+    lastInLine.set(id, place);
+    await ahead;
+    const start = (ctx) => {
+      moveUp();
+      return work(ctx);
+    };
+    return transact(caller, start, held).finally(() => {
+      moveUp();
+      if (lastInLine.get(id) === place) lastInLine.delete(id);
+    });
   };
 
   return { ...shared, db, clock, features, read, write };

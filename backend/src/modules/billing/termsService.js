@@ -1,6 +1,7 @@
 // An agency's and its clients' terms and billing addresses.
 import { termsFor } from '#domain/billing/terms.js';
 import { differences } from '#domain/records.js';
+import { whereIn } from '../../db/rows.js';
 import { markJobs } from './chargeableJobs.js';
 
 const UNSET = { minimumMinutes: null, cancellationHours: null, address: null, paymentNote: null };
@@ -24,8 +25,11 @@ export const saveTerms = async (ctx, ownerId, fields) => {
   return terms;
 };
 
-export const currentTerms = async (ctx, clientId) =>
-  termsFor(await termsOf(ctx, ctx.agency.id), await termsOf(ctx, clientId));
+export const currentTerms = async (ctx, clientId) => {
+  const ownerIds = [ctx.agency.id, clientId];
+  const rows = await whereIn(ctx.db.selectFrom('billingTerms').selectAll(), 'ownerId', ownerIds);
+  return termsFor(...ownerIds.map((id) => rows.find(({ ownerId }) => ownerId === id) ?? UNSET));
+};
 
 /** A job takes the terms of the moment when it gets its holder, or moves to another client. */
 export const fixTerms = async (ctx, { before, after }) => {
