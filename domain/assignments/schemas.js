@@ -16,7 +16,7 @@ import {
   version,
   wholeNumber,
 } from '../fields.js';
-import { unique } from '../records.js';
+import { pick, unique } from '../records.js';
 import { minutesBetween, wholeMinute } from '../time/instants.js';
 import { reasonSchema } from './holding.js';
 import { MODE_LABELS, SERVICE_TYPES } from './kinds.js';
@@ -93,9 +93,10 @@ export const assignmentFields = z.object({
 /** One assignment. */
 export const assignmentSchema = withPinCheck(withJobTimeChecks(assignmentFields));
 
-export const seatSchema = assignmentFields
-  .pick(Object.fromEntries(SEAT_FIELDS.map((name) => [name, true])))
-  .partial();
+/** These fields of an assignment, each of which may be left out. */
+export const anyOfFields = (names) => z.object(pick(assignmentFields.shape, names)).partial();
+
+export const seatSchema = anyOfFields(SEAT_FIELDS);
 
 const repeatSchema = z.object({
   weekdays: listOf('Days', wholeNumber('Weekday', 0, 6), { min: 1, max: 7 }),

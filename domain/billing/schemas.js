@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { assignmentFields } from '../assignments/schemas.js';
+import { anyOfFields } from '../assignments/schemas.js';
 import {
   commaList,
   decimal,
@@ -95,7 +95,6 @@ export const cancellationChargeSchema = z.object({ billable: flag('Billable') })
 
 export const CORRECTABLE_CHARGES = ['clientName', 'clientReference', 'billRate', 'payRate'];
 
-export const chargeCorrectionSchema = assignmentFields
-  .pick(Object.fromEntries(CORRECTABLE_CHARGES.map((name) => [name, true])))
-  .partial()
-  .extend(rejectionSchema.shape);
+export const chargeCorrectionSchema = anyOfFields(CORRECTABLE_CHARGES).extend(
+  rejectionSchema.shape,
+);

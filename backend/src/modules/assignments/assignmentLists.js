@@ -64,7 +64,7 @@ export const filteredAssignments = (ctx, filters) => {
 };
 
 const withHits = async (ctx, filters) =>
-  filters.search
+  filters.search && isAdmin(ctx)
     ? { ...filters, hits: await jobsWithRareWords(ctx.db, searchKey(filters.search)) }
     : filters;
 

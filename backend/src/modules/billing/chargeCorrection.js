@@ -1,4 +1,5 @@
 // Mends the client or rates of finished work, which can no longer be edited.
+import { changesTerms } from '#domain/assignments/changes.js';
 import { dispatchProblem } from '#domain/assignments/problems.js';
 import { changesPay, isChargeable } from '#domain/billing/lines.js';
 import { CORRECTABLE_CHARGES } from '#domain/billing/schemas.js';
@@ -30,7 +31,7 @@ export const correctCharges = async (ctx, id, { reason, ...typed }) => {
 
   // Set here, so that an invoice can refuse terms that would change its total.
   if (changes.clientId && job.providerId) changes.billingTerms = await currentTerms(ctx, client.id);
-  if (changes.payRate) changes.version = job.version + 1;
+  if (changesTerms(changes)) changes.version = job.version + 1;
   const after = await changeAssignment(ctx, job, changes, {
     action: 'charges-corrected',
     details: { was, now: pick(changes, Object.keys(was)), reason },

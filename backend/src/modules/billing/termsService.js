@@ -28,7 +28,7 @@ export const saveTerms = async (ctx, ownerId, fields) => {
 export const currentTerms = async (ctx, clientId) => {
   const ownerIds = [ctx.agency.id, clientId];
   const rows = await whereIn(ctx.db.selectFrom('billingTerms').selectAll(), 'ownerId', ownerIds);
-  return termsFor(...ownerIds.map((id) => rows.find(({ ownerId }) => ownerId === id) ?? UNSET));
+  return termsFor(...ownerIds.map((id) => rows.find(({ ownerId }) => ownerId === id)));
 };
 
 /** A job takes the terms of the moment when it gets its holder, or moves to another client. */

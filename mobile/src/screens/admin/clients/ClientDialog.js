@@ -1,17 +1,15 @@
 // Adds a client, or edits `client`.
 import { clientSchema } from '#domain/clients/schemas.js';
-import Columns from '../../../components/common/Columns';
 import Field from '../../../components/forms/Field';
 import FormDialog from '../../../components/forms/FormDialog';
 import { useSaveClient } from '../../../hooks/useClients';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { useSession } from '../../../hooks/useSession';
 import RequirementsField from '../../common/credentials/RequirementsField';
+import RateFields from '../../common/jobs/RateFields';
 
 const BLANK = { name: '', billRate: '', payRate: '', requiredCredentials: [] };
 
 const ClientDialog = ({ client = BLANK, onSaved, onClose }) => {
-  const { currency } = useSession();
   const form = useSchemaForm({
     schema: clientSchema,
     defaultValues: client,
@@ -21,14 +19,10 @@ const ClientDialog = ({ client = BLANK, onSaved, onClose }) => {
       onSaved?.(saved);
     },
   });
-  const rate = { form, kind: 'decimal', hint: `${currency} an hour, for new jobs` };
   return (
     <FormDialog {...{ form, onClose }} title={client.id ? 'Edit client' : 'Add client'}>
       <Field form={form} name="name" label="Client name" required />
-      <Columns min={130}>
-        <Field {...rate} name="billRate" label="Bill rate" />
-        <Field {...rate} name="payRate" label="Pay rate" />
-      </Columns>
+      <RateFields form={form} required={false} note=", for new jobs" />
       <Field
         form={form}
         name="requiredCredentials"
